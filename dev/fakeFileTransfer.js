@@ -1,0 +1,6 @@
+export const createFakeFileTransfer = () => {
+  const cachedFiles = new Map();
+  return {
+    clearCache: async () => cachedFiles.clear(),
+  };
+};

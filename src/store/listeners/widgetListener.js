@@ -1,0 +1,35 @@
+import {buildWidgetSnapshot} from '../../domain/widgetSnapshot';
+import {createTaskQueue} from '../../utils/createTaskQueue';
+import {
+  selectHousehold,
+  selectIsOnboarded,
+  selectIsStorageReady,
+  selectLocale,
+} from '../selectors';
+import {appLaunched} from '../slices/sessionSlice';
+
+export const startWidgetListener = startListening => {
+  const enqueueTask = createTaskQueue();
+
+  startListening({
+    predicate: (action, state, previousState) =>
+      selectIsStorageReady(state) &&
+      (appLaunched.match(action) ||
+        selectHousehold(state) !== selectHousehold(previousState) ||
+        selectLocale(state) !== selectLocale(previousState)),
+    effect: (_, {extra: {logger, widgetBridge}, getState}) =>
+      enqueueTask(async () => {
+        const state = getState();
+        // A null snapshot deletes the stored one, as Erase requires.
+        const snapshot = selectIsOnboarded(state)
+          ? buildWidgetSnapshot(selectHousehold(state), state.session)
+          : null;
+        try {
+          await widgetBridge.writeSnapshot(snapshot);
+          await widgetBridge.reloadWidgets();
+        } catch (error) {
+          logger.logError('Failed to update the widget snapshot', error);
+        }
+      }),
+  });
+};
