@@ -1,0 +1,11 @@
+import {listAllEvents} from '../careEventIndex';
+import {listPhotoUris} from '../photos';
+
+export const countRecords = household => ({
+  boxCount: household.boxes.length,
+  catCount: household.cats.length,
+  eventCount: listAllEvents(household.careEventsByMonth).length,
+  noteCount: household.healthNotes.length,
+  visitCount: household.vetVisits.length,
+  photoCount: listPhotoUris(household).length,
+});

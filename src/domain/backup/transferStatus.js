@@ -1,0 +1,5 @@
+export const TRANSFER_STATUS = {
+  completed: 'completed',
+  cancelled: 'cancelled',
+  failed: 'failed',
+};
