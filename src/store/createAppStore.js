@@ -1,5 +1,7 @@
 import {configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
+import {createTaskQueue} from '../utils/createTaskQueue';
 import {startCleanupListeners} from './listeners/cleanupListeners';
+import {startNotificationListeners} from './listeners/notificationListeners';
 import {startSaveListener} from './listeners/saveListener';
 import {startUsageListeners} from './listeners/usageListeners';
 import {startWidgetListener} from './listeners/widgetListener';
@@ -9,7 +11,13 @@ import {syncClock} from './thunks/lifecycleThunks';
 
 export const createAppStore = services => {
   const persistence = createPersistence(services, () => store);
-  const extra = {...services, persistence};
+  const extra = {
+    ...services,
+    persistence,
+    // Shared so that a background handler can wait for the listeners' work.
+    enqueueNotificationTask: createTaskQueue(),
+    enqueueWidgetTask: createTaskQueue(),
+  };
   const {middleware, startListening} = createListenerMiddleware({
     extra,
     onError: error => services.logger.logError('A listener failed', error),
@@ -31,6 +39,7 @@ export const createAppStore = services => {
   startUsageListeners(startListening);
   startCleanupListeners(startListening);
   startWidgetListener(startListening);
+  startNotificationListeners(startListening);
 
   store.dispatch(syncClock());
   return store;

@@ -1,5 +1,4 @@
 import {buildWidgetSnapshot} from '../../domain/widgetSnapshot';
-import {createTaskQueue} from '../../utils/createTaskQueue';
 import {
   selectHousehold,
   selectIsOnboarded,
@@ -9,16 +8,14 @@ import {
 import {appLaunched} from '../slices/sessionSlice';
 
 export const startWidgetListener = startListening => {
-  const enqueueTask = createTaskQueue();
-
   startListening({
     predicate: (action, state, previousState) =>
       selectIsStorageReady(state) &&
       (appLaunched.match(action) ||
         selectHousehold(state) !== selectHousehold(previousState) ||
         selectLocale(state) !== selectLocale(previousState)),
-    effect: (_, {extra: {logger, widgetBridge}, getState}) =>
-      enqueueTask(async () => {
+    effect: (_, {extra: {enqueueWidgetTask, logger, widgetBridge}, getState}) =>
+      enqueueWidgetTask(async () => {
         const state = getState();
         // A null snapshot deletes the stored one, as Erase requires.
         const snapshot = selectIsOnboarded(state)
