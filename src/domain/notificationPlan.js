@@ -1,6 +1,6 @@
 // Each planner compares the schedule with what the system holds. It takes
-// {household, now, pending, displayed} and returns the calls to make:
-// {shouldCancelAll, cancelledIds, scheduled, dismissedIds}.
+// {household, now, pending, displayed} and returns the calls to make. pending is
+// null when the system failed to list it.
 import {findById, indexById, removeById} from '../utils/collections';
 import {HOUR_MS, toLocalDate} from '../utils/localDate';
 import {listActiveBoxes} from './boxes';
@@ -13,6 +13,13 @@ import {
 
 const MAX_DELIVERY_DELAY_MS = 2 * HOUR_MS;
 const REISSUE_DELAY_MS = 10 * 1000;
+
+const EMPTY_PLAN = {
+  shouldCancelAll: false,
+  cancelledIds: [],
+  scheduled: [],
+  dismissedIds: [],
+};
 
 const listIds = notifications => notifications.map(({id}) => id);
 
@@ -44,7 +51,7 @@ const isAlreadyPending = ({id, fireAt, content}, pending) => {
 // A late notification is one whose time has just passed, which an inexact alarm
 // has not delivered yet, and which the current household still calls for.
 const listLateNotifications = ({household, now, pending, displayed}) => {
-  const undelivered = pending.filter(notification => {
+  const undelivered = (pending ?? []).filter(notification => {
     const dueAt = getDueAt(notification);
     const isDelivered =
       findById(displayed, notification.id)?.deliveredAt >= dueAt;
@@ -99,8 +106,8 @@ export const planReset = input => {
   );
   const schedule = buildNotificationSchedule(household, now);
   return {
+    ...EMPTY_PLAN,
     shouldCancelAll: true,
-    cancelledIds: [],
     scheduled: [...reissued, ...schedule].slice(0, MAX_PENDING_COUNT),
     dismissedIds: listObsoleteIds(input),
   };
@@ -109,6 +116,9 @@ export const planReset = input => {
 // Changes only what differs from the schedule.
 export const planUpdate = input => {
   const {household, now, pending} = input;
+  if (pending === null) {
+    return planReset(input);
+  }
   const schedule = buildNotificationSchedule(household, now);
   // A late daily reminder must not go on repeating beside single reminders.
   const late = listLateNotifications(input).map(notification =>
@@ -120,7 +130,7 @@ export const planUpdate = input => {
   const cancelled = excludeById(pending, expected);
   const remaining = excludeById(pending, cancelled);
   return {
-    shouldCancelAll: false,
+    ...EMPTY_PLAN,
     cancelledIds: listIds(cancelled),
     scheduled: listChangedNotifications(expected, remaining),
     dismissedIds: listObsoleteIds(input),
@@ -130,6 +140,9 @@ export const planUpdate = input => {
 // Follows the delivery of deliveredId and cancels nothing. Single reminders are
 // therefore extended, not exchanged for the daily repeat.
 export const planTopUp = (input, deliveredId) => {
+  if (input.pending === null) {
+    return EMPTY_PLAN;
+  }
   const {household, now} = input;
   const pending = removeById(input.pending, deliveredId);
   const allowRepeat = !pending.some(
@@ -138,9 +151,7 @@ export const planTopUp = (input, deliveredId) => {
   const schedule = buildNotificationSchedule(household, now, {allowRepeat});
   const late = listLateNotifications({...input, pending});
   return {
-    shouldCancelAll: false,
-    cancelledIds: [],
+    ...EMPTY_PLAN,
     scheduled: listChangedNotifications(excludeById(schedule, late), pending),
-    dismissedIds: [],
   };
 };

@@ -38,7 +38,7 @@ export const buildPromptContent = box => ({
 // The clinic and the reason are omitted because a lock screen is public.
 export const buildFollowUpContent = cat => ({
   title: 'A little note for today',
-  body: `${cat.name} has a follow-up today.`,
+  body: `${cat.name} has a follow-up.`,
   target: {catId: cat.id},
 });
 

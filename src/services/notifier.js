@@ -104,13 +104,12 @@ export const createNotifier = ({notifee, platform, clock}) => {
     await waitForPendingIds(ids => !ids.includes(id), `Cancelling ${id}`);
   };
 
+  // The ids are explicit because Notifee otherwise empties the whole table, and
+  // with nothing pending, polling could not tell when that has happened.
   const cancelAll = async () => {
     const pendingIds = await notifee.getTriggerNotificationIds();
-    // With nothing pending, polling could not tell when the delete has run.
-    if (pendingIds.length > 0) {
-      await notifee.cancelTriggerNotifications(pendingIds);
-      await waitForPendingIds(ids => ids.length === 0, 'cancelAll');
-    }
+    await notifee.cancelTriggerNotifications(pendingIds);
+    await waitForPendingIds(ids => ids.length === 0, 'cancelAll');
   };
 
   const getPending = async () =>

@@ -1,4 +1,3 @@
-import {planReset, planUpdate} from '../../domain/notificationPlan';
 import {PERMISSION_STATUS} from '../../domain/notifications';
 import {selectHousehold, selectPermissions} from '../selectors';
 
@@ -41,16 +40,13 @@ export const rebuildNotifications = async (createPlan, {extra, getState}) => {
     callNotifier(extra, 'getPending'),
     callNotifier(extra, 'getDisplayed'),
   ]);
-  const input = {
+  const plan = createPlan({
     household: selectHousehold(getState()),
     // session.now can be a minute old, and a past time cannot be scheduled.
     now: extra.clock.now(),
-    pending: pending ?? [],
+    pending,
     displayed: displayed ?? [],
-  };
-  // Without the pending list, an update cannot tell what to cancel.
-  const needsReset = pending === null && createPlan === planUpdate;
-  const plan = needsReset ? planReset(input) : createPlan(input);
+  });
 
   if (plan.shouldCancelAll) {
     await callNotifier(extra, 'cancelAll');
