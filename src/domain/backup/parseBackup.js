@@ -25,7 +25,7 @@ const parseJson = text => {
   } catch (error) {
     throw new TransferError(
       `JSON.parse threw ${error.name}`,
-      json.startsWith('{')
+      json.startsWith('{') || json.includes(BACKUP_FORMAT)
         ? BACKUP_MESSAGES.invalidJson
         : BACKUP_MESSAGES.notBackup,
     );
