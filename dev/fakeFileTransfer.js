@@ -62,6 +62,7 @@ export const createFakeFileTransfer = ({
 
   return {
     shareFile,
+    saveFile: shareFile,
     pickFile,
     shareText: ({title, text}) =>
       shareItem({fileName: `${title}.txt`, mimeType: 'text/plain', text}),

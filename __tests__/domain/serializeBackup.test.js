@@ -76,7 +76,7 @@ test('serializeBackup rejects a record that parseBackup would reject', async () 
 
   await expect(serializeHousehold(household)).rejects.toHaveProperty(
     'userMessage',
-    'The backup wasn’t saved, because your records have a cat with a missing or damaged name. Edit or delete it, then try again.',
+    'Your records have a cat with a missing or damaged name. Edit or delete it, then try again.',
   );
 });
 

@@ -90,6 +90,36 @@ test.each([
   },
 );
 
+test('on Android, saveFile writes the chosen document', async () => {
+  const {fileTransfer, pickedPath} = createService('android');
+
+  expect(await fileTransfer.saveFile(FILE)).toBe(true);
+  expect(fs.readFileSync(pickedPath, 'utf8')).toBe('\ufeffZoë,100% 🐈');
+});
+
+test('on iOS, saveFile reports a dismissed share sheet', async () => {
+  const {fileTransfer, share} = createService('ios');
+  share.open.mockResolvedValue({success: false});
+
+  expect(await fileTransfer.saveFile(FILE)).toBe(false);
+});
+
+test('on Android, saveFile reports a dismissed save dialog', async () => {
+  const {documentPicker, fileTransfer} = createService('android');
+  const error = {code: 'OPERATION_CANCELED'};
+  jest.spyOn(documentPicker, 'saveDocuments').mockRejectedValue(error);
+
+  expect(await fileTransfer.saveFile(FILE)).toBe(false);
+});
+
+test('on Android, saveFile rejects when no data was written', async () => {
+  const {documentPicker, fileTransfer} = createService('android');
+  const response = [{error: 'No data was copied'}];
+  jest.spyOn(documentPicker, 'saveDocuments').mockResolvedValue(response);
+
+  await expect(fileTransfer.saveFile(FILE)).rejects.toThrow('No data');
+});
+
 test('shareText shares a message with the title as its subject', async () => {
   const {fileTransfer, share} = createService('ios');
 

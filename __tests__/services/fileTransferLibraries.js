@@ -37,6 +37,10 @@ const createDocumentPicker = ({cacheDirectory, pickedPath, platform}) => ({
     const {size} = fs.statSync(pickedPath);
     return [{uri: pathToFileURL(pickedPath).href, size}];
   },
+  saveDocuments: async ({sourceUris: [uri]}) => {
+    fs.copyFileSync(fileURLToPath(uri), pickedPath);
+    return [{uri: pathToFileURL(pickedPath).href, error: null}];
+  },
   // iOS moves the picker's temporary copy. Android copies the user's file.
   keepLocalCopy: async ({files: [{uri, fileName}]}) => {
     const directory = `${cacheDirectory}/${randomUUID()}`;
@@ -49,6 +53,7 @@ const createDocumentPicker = ({cacheDirectory, pickedPath, platform}) => ({
 });
 
 // The picker returns the file at pickedPath, and is cancelled if there is none.
+// The save dialog writes to the same path.
 export const createFileTransferLibraries = (rootDirectory, platform) => {
   const cacheDirectory = `${rootDirectory}/app cache`;
   const pickedPath = `${rootDirectory}/backup é #1.json`;

@@ -130,7 +130,7 @@ test('saveBackup names the owner of a photo that cannot be read', async () => {
 
   expect(await store.dispatch(saveBackup())).toEqual({
     status: 'failed',
-    message: expect.stringContaining('the photo of Upstairs couldn’t be read'),
+    message: expect.stringContaining('The photo of Upstairs couldn’t be read'),
   });
 });
 

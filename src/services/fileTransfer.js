@@ -52,7 +52,7 @@ export const createFileTransfer = ({
 
   // An Android app can read the file after share.open has resolved, so the file
   // stays in the cache until the next export.
-  const shareFile = async ({title, fileName, mimeType, chunks, onProgress}) => {
+  const writeExportFile = async ({fileName, chunks, onProgress}) => {
     const path = `${exportDirectory}/${fileName}`;
     await deleteIfPresent(exportDirectory);
     await fileSystem.mkdir(exportDirectory);
@@ -65,7 +65,43 @@ export const createFileTransfer = ({
       await deleteIfPresent(exportDirectory);
       throw error;
     }
-    return openShareSheet(title, {url: `file://${path}`, type: mimeType});
+    return `file://${path}`;
+  };
+
+  // file is {title, fileName, mimeType, chunks, onProgress}.
+  const shareFile = async file => {
+    const url = await writeExportFile(file);
+    return openShareSheet(file.title, {url, type: file.mimeType});
+  };
+
+  // Resolves to the one document of a picker dialog, or to null when cancelled.
+  const waitForDocument = async dialogPromise => {
+    try {
+      const [response] = await dialogPromise;
+      return response;
+    } catch (error) {
+      if (error.code === documentPicker.errorCodes.OPERATION_CANCELED) {
+        return null;
+      }
+      throw error;
+    }
+  };
+
+  // Like shareFile, but reports a cancellation on both platforms. Android's share
+  // sheet cannot, so there it opens the system's save dialog.
+  const saveFile = async file => {
+    if (!isAndroid) {
+      return shareFile(file);
+    }
+    const {fileName, mimeType} = file;
+    const sourceUris = [await writeExportFile(file)];
+    const response = await waitForDocument(
+      documentPicker.saveDocuments({sourceUris, fileName, mimeType}),
+    );
+    if (response?.error) {
+      throw new Error(`saveDocuments failed: ${response.error}`);
+    }
+    return response !== null;
   };
 
   const copyToCache = async uri => {
@@ -115,25 +151,21 @@ export const createFileTransfer = ({
 
   // Resolves to {getSize, readText, deleteCopy}, or to null when cancelled.
   const pickFile = async () => {
-    const {errorCodes, types} = documentPicker;
+    const {types} = documentPicker;
     // Android's mail and storage apps often give a JSON file the generic type.
     const genericTypes = isAndroid ? ['application/octet-stream'] : [];
-    try {
-      const [response] = await documentPicker.pick({
+    const response = await waitForDocument(
+      documentPicker.pick({
         mode: 'import',
         type: [types.json, types.plainText, ...genericTypes],
-      });
-      return createPickedFile(response);
-    } catch (error) {
-      if (error.code === errorCodes.OPERATION_CANCELED) {
-        return null;
-      }
-      throw error;
-    }
+      }),
+    );
+    return response && createPickedFile(response);
   };
 
   return {
     shareFile,
+    saveFile,
     pickFile,
     shareText: ({title, text}) =>
       openShareSheet(title, {subject: title, message: text}),

@@ -15,7 +15,7 @@ export const BACKUP_MESSAGES = {
   restoreFailed:
     'The backup couldn’t be copied to this phone, so nothing has changed. Check that there’s some free space, then try again.',
   saveFailed:
-    'The backup couldn’t be saved. Check that this phone has some free space, then try again.',
+    'The file couldn’t be written. Check that there’s some free space, then try again.',
   householdTooLarge: `Your records and photos come to over ${MAX_BACKUP_MEGABYTES} MB, more than a backup can hold. Remove a few photos, then try again.`,
 };
 
@@ -78,7 +78,7 @@ export const describeFileIssue = issue =>
   `This backup has ${describeIssue(issue)}. ${TRY_ANOTHER}`;
 
 export const describeHouseholdIssue = issue =>
-  `The backup wasn’t saved, because your records have ${describeIssue(issue)}. Edit or delete it, then try again.`;
+  `Your records have ${describeIssue(issue)}. Edit or delete it, then try again.`;
 
 export const describeUnreadablePhoto = ownerName =>
-  `The backup wasn’t saved, because the photo of ${ownerName} couldn’t be read. Change or remove it, then try again.`;
+  `The photo of ${ownerName} couldn’t be read. Change or remove it, then try again.`;

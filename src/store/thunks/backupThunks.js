@@ -53,17 +53,17 @@ export const saveBackup =
         {createdDate: today, household, photos},
         {onProgress: scaleProgress(onProgress, 0.1, 0.7)},
       );
-      const isShared = await fileTransfer.shareFile({
+      const isSaved = await fileTransfer.saveFile({
         title: 'Sandglow backup',
         fileName: createBackupFileName(today),
         mimeType: BACKUP_MIME_TYPE,
         chunks,
         onProgress: scaleProgress(onProgress, 0.7, 1),
       });
-      if (isShared) {
+      if (isSaved) {
         dispatch(backupSaved(today));
       }
-      return createShareResult(isShared);
+      return createShareResult(isSaved);
     } catch (error) {
       logger.logError('Failed to save a backup', error);
       return createFailureResult(error, BACKUP_MESSAGES.saveFailed);

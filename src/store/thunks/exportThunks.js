@@ -33,7 +33,7 @@ export const exportHistory =
       logger.logError('Failed to export the history', error);
       return createFailureResult(
         error,
-        'Your history couldn’t be exported. Check that this phone has some free space, then try again.',
+        'The file couldn’t be written or shared. Check that this phone has some free space, then try again.',
       );
     }
   };
