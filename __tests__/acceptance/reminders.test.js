@@ -186,3 +186,13 @@ test.each(PLATFORMS)(
     expect(await phone.runUntil('2027-01-09T23:59')).toEqual([]);
   },
 );
+
+test('a launch does not repeat a displayed reminder whose delivery event was lost', async () => {
+  const phone = await launchPhone();
+  phone.clock.setTime('2027-01-09T19:00');
+  phone.system.fireAlarm('reminder');
+
+  await phone.launchApp();
+
+  expect(await phone.runUntil('2027-01-09T23:59')).toEqual([]);
+});

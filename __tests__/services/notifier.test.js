@@ -187,6 +187,17 @@ test('the permission reads as undetermined while the prompt is open', async () =
   expect(await notifier.getPermissionStatus()).toBe('undetermined');
 });
 
+test('the permission reads as undetermined when the prompt opens during the read', async () => {
+  const {notifier, notifee, system} = await createAndroidPhone();
+  system.settings.authorizationStatus = 0;
+  notifee.requestPermission.mockReturnValue(new Promise(() => {}));
+
+  const statusPromise = notifier.getPermissionStatus();
+  notifier.requestPermission();
+
+  expect(await statusPromise).toBe('undetermined');
+});
+
 test('requestPermission resolves to the answer', async () => {
   const {notifier, notifee, system} = await createAndroidPhone();
   system.settings.authorizationStatus = 0;

@@ -30,12 +30,14 @@ export const createNotifier = ({notifee, platform, clock}) => {
   let isPromptOpen = false;
 
   const getPermissionStatus = async () => {
-    // Android reports denied until the user has answered the prompt.
-    if (isPromptOpen) {
+    const {authorizationStatus} = await notifee.getNotificationSettings();
+    const isChannelBlocked = await notifee.isChannelBlocked(ANDROID_CHANNEL.id);
+    // Android reports denied until the user has answered the prompt, which can
+    // open during the reads above.
+    if (isPromptOpen && authorizationStatus === AuthorizationStatus.DENIED) {
       return PERMISSION_STATUS.undetermined;
     }
-    const {authorizationStatus} = await notifee.getNotificationSettings();
-    return (await notifee.isChannelBlocked(ANDROID_CHANNEL.id))
+    return isChannelBlocked
       ? PERMISSION_STATUS.denied
       : STATUS_BY_AUTHORIZATION[authorizationStatus];
   };
