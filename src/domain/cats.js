@@ -1,6 +1,8 @@
 import {findById, removeById, upsertById} from '../utils/collections';
+import {formatAge} from '../utils/formatDate';
+import {joinDetails} from '../utils/formatText';
 import {toIsoString} from '../utils/localDate';
-import {setLinkedBoxes} from './boxCats';
+import {listLinkedActiveBoxes, setLinkedBoxes} from './boxCats';
 import {listActiveBoxes} from './boxes';
 
 export const DEFAULT_CAT_FIELDS = {
@@ -14,6 +16,14 @@ export const listDefaultBoxIds = boxes => {
   const activeBoxes = listActiveBoxes(boxes);
   return activeBoxes.length === 1 ? [activeBoxes[0].id] : [];
 };
+
+export const describeCat = (household, cat, today) =>
+  joinDetails(
+    cat.birthDate && formatAge(cat.birthDate, today),
+    listLinkedActiveBoxes(household, cat.id)
+      .map(box => box.name)
+      .join(', '),
+  );
 
 export const upsertCat = (household, {id, fields, boxIds, now}) => {
   const at = toIsoString(now);

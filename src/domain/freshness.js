@@ -33,6 +33,9 @@ export const describeFill = fill => {
   return fill >= MIN_FRESH_FILL ? 'Fresh' : 'Doing fine';
 };
 
+export const describeRing = (name, fill) =>
+  `${name}: ${describeFill(fill)}, ${Math.round(fill * 100)}%`;
+
 const getLastScoopMs = box =>
   box.lastScoopAt === null ? -Infinity : Date.parse(box.lastScoopAt);
 

@@ -1,5 +1,5 @@
 // A history entry is {type, record}: a care event, a health note or a vet visit.
-import {groupByKey, memoizeByReference} from '../utils/collections';
+import {findById, groupByKey, memoizeByReference} from '../utils/collections';
 import {listDatesInMonth, toMonth} from '../utils/localDate';
 import {createCatEventPredicate} from './boxCats';
 import {listEventsOnDate} from './careEventIndex';
@@ -14,6 +14,16 @@ export const ENTRY_TYPE_LABELS = {
   [HEALTH_NOTE]: 'Health note',
   [VET_VISIT]: 'Vet visit',
 };
+
+// Fills in omitted values, and drops a cat or box that has been deleted.
+export const normalizeFilter = (
+  {boxes, cats},
+  {catId, boxId, type = null},
+) => ({
+  catId: findById(cats, catId)?.id ?? null,
+  boxId: findById(boxes, boxId)?.id ?? null,
+  type,
+});
 
 export const isCareEventType = type => type === SCOOP || type === FULL_CHANGE;
 

@@ -1,4 +1,5 @@
-import {findPeriodAt, normalizePeriods} from './periods';
+import {formatDate} from '../utils/formatDate';
+import {findPeriodAt, getLastDate, normalizePeriods} from './periods';
 import {clearStreakCache} from './streak';
 
 // Pause periods never overlap, so startDate identifies one.
@@ -28,4 +29,9 @@ export const endPausePeriod = (household, today) => {
     period: {startDate: period.startDate, endDate: today},
     replacedStartDate: period.startDate,
   });
+};
+
+export const describePausePeriod = (period, today) => {
+  const dates = new Set([period.startDate, getLastDate(period)]);
+  return [...dates].map(date => formatDate(date, today)).join(' to ');
 };

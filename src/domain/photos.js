@@ -9,6 +9,7 @@ export const PICK_STATUS = {
   denied: 'denied',
   unavailable: 'unavailable',
   unsupported: 'unsupported',
+  failed: 'failed',
 };
 
 export const createPhotoUri = fileName => `${PHOTO_DIRECTORY}/${fileName}`;

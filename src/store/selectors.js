@@ -1,5 +1,6 @@
 import {createSelectorCreator, lruMemoize} from '@reduxjs/toolkit';
 import {listActiveBoxes} from '../domain/boxes';
+import {findNextFollowUpDate, listCatRecords} from '../domain/catRecords';
 import {calculateHouseholdFill, sortBoxesByPriority} from '../domain/freshness';
 import {findPeriodAt} from '../domain/periods';
 import {calculateStreak} from '../domain/streak';
@@ -36,6 +37,15 @@ export const selectBoxById = (state, id) =>
 
 export const selectCatById = (state, id) =>
   indexById(selectCats(state)).get(id);
+
+export const selectCatNotes = (state, catId) =>
+  listCatRecords(state.household.healthNotes, catId);
+
+export const selectCatVisits = (state, catId) =>
+  listCatRecords(state.household.vetVisits, catId);
+
+export const selectNextFollowUpDate = (state, catId) =>
+  findNextFollowUpDate(state.household.vetVisits, catId, selectToday(state));
 
 // Undo restores a whole earlier household, so any later change disables it.
 export const selectCanUndo = state =>

@@ -10,3 +10,5 @@ const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten';
 
 export const spellNumber = number =>
   NUMBER_WORDS.split(' ')[number] ?? String(number);
+
+export const joinSpokenParts = (...parts) => parts.filter(Boolean).join(', ');
