@@ -1,0 +1,53 @@
+import {
+  useNavigation,
+  useNavigationState,
+  useRoute,
+} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../styles/theme';
+import AppText from './AppText';
+import IconButton from './IconButton';
+
+// The first screen of a stack gets a large title, and later ones a back button.
+export default function ScreenHeader({title, children}) {
+  const navigation = useNavigation();
+  const {key} = useRoute();
+  const isFirstScreen = useNavigationState(({routes}) => routes[0].key === key);
+  return (
+    <View style={styles.header}>
+      {!isFirstScreen && (
+        <IconButton
+          icon="back"
+          label="Back"
+          color="textPrimary"
+          onPress={() => navigation.goBack()}
+          style={styles.backButton}
+        />
+      )}
+      <View style={styles.title}>
+        {title && (
+          <AppText
+            role="heading"
+            variant={isFirstScreen ? 'title' : 'header'}
+            numberOfLines={2}>
+            {title}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.tight,
+    minHeight: 56,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.tight,
+  },
+  backButton: {marginLeft: -spacing.gap},
+  title: {flex: 1},
+});

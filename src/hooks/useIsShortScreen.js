@@ -1,0 +1,6 @@
+import {useWindowDimensions} from 'react-native';
+
+const MAX_SHORT_HEIGHT = 700;
+
+export const useIsShortScreen = () =>
+  useWindowDimensions().height <= MAX_SHORT_HEIGHT;
