@@ -1,0 +1,74 @@
+import {StyleSheet, View} from 'react-native';
+import AppText from '../components/common/AppText';
+import Icon from '../components/common/Icon';
+import Touchable from '../components/common/Touchable';
+import {TAB_BAR_OVERHANG} from '../styles/layout';
+import {colors, spacing} from '../styles/theme';
+import ScoopButton from './ScoopButton';
+import {TABS} from './tabs';
+
+export default function TabBar({state, navigation, insets}) {
+  const renderTab = route => {
+    const {screenName, icon} = TABS[route.name];
+    const isSelected = state.routes[state.index] === route;
+    const color = isSelected ? 'accent' : 'textSecondary';
+
+    // The selected tab's stack returns to its first screen on tabPress.
+    const handlePress = () => {
+      navigation.emit({type: 'tabPress', target: route.key});
+      if (!isSelected) {
+        navigation.navigate(route.name);
+      }
+    };
+
+    return (
+      <Touchable
+        key={route.key}
+        role="tab"
+        aria-label={screenName}
+        aria-selected={isSelected}
+        onPress={handlePress}
+        style={styles.tab}>
+        <Icon name={icon} color={color} size={22} />
+        <AppText variant="caption" color={color} maxFontSizeMultiplier={1.1}>
+          {screenName}
+        </AppText>
+      </Touchable>
+    );
+  };
+
+  const showHome = () =>
+    navigation.navigate('HomeTab', {screen: 'Home', pop: true});
+
+  return (
+    <View style={styles.container}>
+      <View
+        role="tablist"
+        style={[
+          styles.bar,
+          {paddingBottom: Math.max(insets.bottom, spacing.small)},
+        ]}>
+        {state.routes.slice(0, 2).map(renderTab)}
+        <View style={styles.buttonSpace} />
+        {state.routes.slice(2).map(renderTab)}
+      </View>
+      <View style={styles.button}>
+        <ScoopButton onScooped={showHome} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The container overlaps the screen, so that the raised button lies inside its
+  // bounds. Android does not deliver touches outside a parent.
+  container: {
+    marginTop: -TAB_BAR_OVERHANG,
+    paddingTop: TAB_BAR_OVERHANG,
+    pointerEvents: 'box-none',
+  },
+  bar: {flexDirection: 'row', backgroundColor: colors.surface},
+  tab: {flex: 1, height: 56, alignItems: 'center', gap: 3, paddingTop: 10},
+  buttonSpace: {width: 86},
+  button: {position: 'absolute', top: 0, alignSelf: 'center'},
+});
