@@ -81,6 +81,7 @@ const hermesRules = {
 module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
+  globals: {atob: 'readonly', btoa: 'readonly', TextEncoder: 'readonly'},
   ignorePatterns: ['build/', 'coverage/', 'test-results/', '!.*.js'],
   overrides: [
     {files: SHIPPED_FILES, rules: hermesRules},

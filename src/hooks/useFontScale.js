@@ -1,6 +1,6 @@
 import {useWindowDimensions} from 'react-native';
 
-const MIN_LARGE_FONT_SCALE = 1.35;
+const MIN_LARGE_FONT_SCALE = 1.2;
 
 export const useFontScale = () => useWindowDimensions().fontScale;
 

@@ -1,13 +1,17 @@
 import {StyleSheet, View} from 'react-native';
+import {useDispatch} from 'react-redux';
 import AppText from '../components/common/AppText';
 import Icon from '../components/common/Icon';
 import Touchable from '../components/common/Touchable';
+import {toastDismissed} from '../store/slices/feedbackSlice';
 import {TAB_BAR_OVERHANG} from '../styles/layout';
 import {colors, spacing} from '../styles/theme';
 import ScoopButton from './ScoopButton';
 import {TABS} from './tabs';
 
 export default function TabBar({state, navigation, insets}) {
+  const dispatch = useDispatch();
+
   const renderTab = route => {
     const {screenName, icon} = TABS[route.name];
     const isSelected = state.routes[state.index] === route;
@@ -15,6 +19,7 @@ export default function TabBar({state, navigation, insets}) {
 
     // The selected tab's stack returns to its first screen on tabPress.
     const handlePress = () => {
+      dispatch(toastDismissed());
       navigation.emit({type: 'tabPress', target: route.key});
       if (!isSelected) {
         navigation.navigate(route.name);
@@ -67,8 +72,14 @@ const styles = StyleSheet.create({
     paddingTop: TAB_BAR_OVERHANG,
     pointerEvents: 'box-none',
   },
-  bar: {flexDirection: 'row', backgroundColor: colors.surface},
+  bar: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.tight,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
   tab: {flex: 1, height: 56, alignItems: 'center', gap: 3, paddingTop: 10},
-  buttonSpace: {width: 86},
+  buttonSpace: {width: 82},
   button: {position: 'absolute', top: 0, alignSelf: 'center'},
 });

@@ -1,6 +1,6 @@
 import {useDispatch, useSelector} from 'react-redux';
+import ActionBanner from '../components/common/ActionBanner';
 import AppText from '../components/common/AppText';
-import Badge from '../components/common/Badge';
 import Button from '../components/common/Button';
 import EmptyState from '../components/common/EmptyState';
 import ListCard from '../components/common/ListCard';
@@ -8,6 +8,8 @@ import ListRow from '../components/common/ListRow';
 import Screen from '../components/common/Screen';
 import ScreenHeader from '../components/common/ScreenHeader';
 import ScrollContent from '../components/common/ScrollContent';
+import SectionHeader from '../components/common/SectionHeader';
+import TextButton from '../components/common/TextButton';
 import SleepingCat from '../components/illustrations/SleepingCat';
 import AwaySheet from '../components/settings/AwaySheet';
 import {describePausePeriod} from '../domain/pausePeriods';
@@ -21,6 +23,7 @@ import {endAwayDays} from '../store/thunks/awayThunks';
 import {formatCount} from '../utils/formatText';
 import {countDaysBetween} from '../utils/localDate';
 
+const ADD_LABEL = 'Add away days';
 const EXPLANATION =
   'On away days, reminders rest and your streak waits for you. Past days can be added too.';
 
@@ -30,19 +33,12 @@ export default function AwayScreen() {
   const periods = useSelector(selectPausePeriods);
   const currentPeriod = useSelector(selectCurrentPausePeriod);
   const today = useSelector(selectToday);
-
-  const addButton = (
-    <Button
-      label="Add away days"
-      mode={currentPeriod ? 'outlined' : 'contained'}
-      onPress={() => showOverlay(AwaySheet)}
-    />
-  );
+  const openNewPeriod = () => showOverlay(AwaySheet);
 
   const renderPeriod = period => (
     <ListRow
       key={period.startDate}
-      icon="away"
+      icon="calendar"
       iconColor={period.endDate > today ? 'accent' : 'textSecondary'}
       title={describePausePeriod(period, today)}
       subtitle={formatCount(
@@ -50,7 +46,6 @@ export default function AwayScreen() {
         'day',
       )}
       hasChevron
-      trailing={period === currentPeriod ? <Badge label="Now" /> : undefined}
       onPress={() => showOverlay(AwaySheet, {period})}
     />
   );
@@ -59,24 +54,35 @@ export default function AwayScreen() {
     <Screen>
       <ScreenHeader title="Away" />
       <ScrollContent>
+        {currentPeriod && (
+          <ActionBanner
+            icon="away"
+            title="You’re away"
+            subtitle="Home sooner than planned?"
+            actionLabel="I’m back"
+            onAction={() => dispatch(endAwayDays())}
+          />
+        )}
         {periods.length === 0 ? (
           <EmptyState
             Illustration={SleepingCat}
             title="Going somewhere?"
             message={EXPLANATION}>
-            {addButton}
+            <Button label={ADD_LABEL} onPress={openNewPeriod} />
           </EmptyState>
         ) : (
           <>
-            <AppText color="textSecondary">{EXPLANATION}</AppText>
-            {currentPeriod && (
-              <Button
-                label="I’m back"
-                onPress={() => dispatch(endAwayDays())}
+            <SectionHeader title="Your away days">
+              <TextButton
+                label="Add"
+                aria-label={ADD_LABEL}
+                onPress={openNewPeriod}
               />
-            )}
-            {addButton}
+            </SectionHeader>
             <ListCard>{periods.map(renderPeriod).reverse()}</ListCard>
+            <AppText variant="secondary" color="textSecondary">
+              {EXPLANATION}
+            </AppText>
           </>
         )}
       </ScrollContent>

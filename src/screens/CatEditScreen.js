@@ -71,7 +71,7 @@ export default function CatEditScreen({navigation, route}) {
         form={form}
         name="notes"
         label="Notes"
-        placeholder="Food, medicines, microchip number…"
+        placeholder="Food, medicines…"
         multiline
       />
       <MultiSelectField

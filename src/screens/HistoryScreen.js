@@ -23,7 +23,7 @@ const NoHistory = () => (
   <EmptyState
     Illustration={Journal}
     title="Your care history will appear here."
-    message="Tap Scooped after your next scoop to begin."
+    message="It begins with your next scoop."
   />
 );
 

@@ -67,7 +67,7 @@ export default function HomeScreen({navigation}) {
           <EmptyState
             Illustration={EmptyRing}
             title="No boxes just now"
-            message="Add one, and the ring will show how fresh it is.">
+            message="Add one to light up the ring.">
             <Button label="Add a box" onPress={openNewBox} />
           </EmptyState>
         )}

@@ -14,7 +14,7 @@ const TEXT_BY_STATUS = {
   [STORAGE_STATUS.unreadable]: {
     title: 'Your records didn’t open',
     message:
-      'Nothing has been changed or removed. Trying again, or restarting your phone, often helps.',
+      'Nothing has been changed or removed. Restarting your phone often helps.',
   },
   [STORAGE_STATUS.newerVersion]: {
     title: 'Sandglow needs an update',

@@ -78,7 +78,8 @@ export default function SettingsScreen({navigation}) {
         <SectionHeader title="Your data" />
         <DataSettings />
         <AppText variant="secondary" color="textSecondary" align="center">
-          Sandglow {version} · Everything stays on this phone
+          Sandglow {version}
+          {'\n'}Everything stays on this phone
         </AppText>
       </ScrollContent>
     </Screen>

@@ -26,7 +26,7 @@ const DEFAULT_VALUES = {
 export default function WelcomeScreen() {
   const dispatch = useDispatch();
   const {startRestore} = useDataTransfer();
-  const ringSize = useIsShortScreen() ? 112 : 208;
+  const isShortScreen = useIsShortScreen();
   const form = useValidatedForm({
     schema: welcomeFormSchema,
     defaultValues: DEFAULT_VALUES,
@@ -38,10 +38,10 @@ export default function WelcomeScreen() {
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
         <ScrollContent contentStyle={styles.content}>
           <View style={styles.intro}>
-            <HouseholdRing fill={1} size={ringSize} />
+            <HouseholdRing fill={1} size={isShortScreen ? 112 : 208} />
             <AppText
               role="heading"
-              variant="display"
+              variant={isShortScreen ? 'title' : 'display'}
               align="center"
               style={styles.title}>
               Welcome to Sandglow
@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     gap: spacing.small,
-    paddingTop: spacing.section,
+    paddingTop: spacing.gutter,
   },
   title: {marginTop: spacing.gutter},
   form: {gap: spacing.gap, paddingBottom: spacing.tight},

@@ -1,4 +1,3 @@
-/* global atob, btoa */
 const EXPORT_DIRECTORY = 'exports';
 const IMPORT_FILE_NAME = 'sandglow-import';
 

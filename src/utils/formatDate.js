@@ -7,31 +7,34 @@ import {
   countMonthsBetween,
 } from './localDate';
 
+const MAX_DAYS_WITHOUT_YEAR = 60;
 const NAMES_BY_DAY_OFFSET = {'-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow'};
 
 const findRelativeName = (date, today) =>
   NAMES_BY_DAY_OFFSET[countDaysBetween(today, date)];
 
-const formatWithYearIfOther = (date, today, pattern) =>
-  dayjs(date).format(
-    date.slice(0, 4) === today.slice(0, 4) ? pattern : `${pattern} YYYY`,
-  );
+const isYearImplied = (date, today) =>
+  date.slice(0, 4) === today.slice(0, 4) ||
+  Math.abs(countDaysBetween(today, date)) <= MAX_DAYS_WITHOUT_YEAR;
+
+const formatWithOptionalYear = (date, today, pattern) =>
+  dayjs(date).format(isYearImplied(date, today) ? pattern : `${pattern} YYYY`);
 
 export const formatFullDate = date => dayjs(date).format('D MMMM YYYY');
 
 export const formatMonth = month => dayjs(`${month}-01`).format('MMMM YYYY');
 
 export const formatDate = (date, today) =>
-  formatWithYearIfOther(date, today, 'D MMMM');
+  formatWithOptionalYear(date, today, 'D MMMM');
 
 export const formatWeekdayDate = (date, today) =>
-  formatWithYearIfOther(date, today, 'dddd D MMMM');
+  formatWithOptionalYear(date, today, 'dddd D MMMM');
 
 export const formatRelativeDate = (date, today) =>
   findRelativeName(date, today) ?? formatDate(date, today);
 
 export const formatShortRelativeDate = (date, today) =>
-  findRelativeName(date, today) ?? formatWithYearIfOther(date, today, 'D MMM');
+  findRelativeName(date, today) ?? formatWithOptionalYear(date, today, 'D MMM');
 
 export const formatDateInSentence = (date, today) =>
   findRelativeName(date, today)?.toLowerCase() ?? formatDate(date, today);

@@ -1,5 +1,7 @@
+export const formatNumber = number => number.toLocaleString('en-GB');
+
 export const formatCount = (count, singular, plural = `${singular}s`) =>
-  `${count} ${count === 1 ? singular : plural}`;
+  `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 
 export const capitalizeText = text =>
   text.charAt(0).toUpperCase() + text.slice(1);

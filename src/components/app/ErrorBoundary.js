@@ -20,7 +20,7 @@ export default class ErrorBoundary extends Component {
     return (
       <MessageScreen
         title="That screen didn’t open"
-        message="Your records are still here, just as you left them.">
+        message="Your records are just as you left them.">
         <Button
           label="Back to Home"
           onPress={() => this.setState({hasError: false})}

@@ -4,10 +4,10 @@ import {isFullChangeDay} from '../../domain/fullChange';
 import {useOverlay} from '../../hooks/useOverlay';
 import {selectToday} from '../../store/selectors';
 import {LOG_RESULT, logBoxCare} from '../../store/thunks/careThunks';
+import ActionBanner from '../common/ActionBanner';
 import Button from '../common/Button';
 import Columns from '../common/Columns';
 import DuplicateCareDialog from './DuplicateCareDialog';
-import FullChangeBanner from './FullChangeBanner';
 
 export default function BoxCareActions({box}) {
   const dispatch = useDispatch();
@@ -27,7 +27,13 @@ export default function BoxCareActions({box}) {
   return (
     <>
       {isFullChangeDay(box, today) && (
-        <FullChangeBanner onDone={() => logCare(FULL_CHANGE)} />
+        <ActionBanner
+          icon="fullChange"
+          title="Full-change day"
+          subtitle="Whenever you have a moment."
+          actionLabel="Done"
+          onAction={() => logCare(FULL_CHANGE)}
+        />
       )}
       <Columns minWidth={164}>
         <Button label="Scoop this box" onPress={() => logCare(SCOOP)} />

@@ -2,6 +2,7 @@ import {useSelector} from 'react-redux';
 import {describeEntryForCat} from '../../domain/describeEntry';
 import {useOverlay} from '../../hooks/useOverlay';
 import {selectToday, selectWeightFormat} from '../../store/selectors';
+import {formatNumber} from '../../utils/formatText';
 import ListCard from '../common/ListCard';
 import ListRow from '../common/ListRow';
 import PlaceholderCard from '../common/PlaceholderCard';
@@ -50,7 +51,7 @@ export default function CatRecordSection({
           ))}
           {records.length > MAX_ROW_COUNT && (
             <ListRow
-              title={`See all ${records.length} ${title.toLowerCase()}`}
+              title={`See all ${formatNumber(records.length)} ${title.toLowerCase()}`}
               hasChevron
               onPress={() => onSeeAll(type)}
             />

@@ -27,7 +27,8 @@ export default function WeightChart({chart, label, decimalSeparator}) {
   const {points, ticks, dateLabels} = chart;
   const toX = x => PLOT.left + x * (width - PLOT.left - PLOT.rightMargin);
   const toY = y => PLOT.top + y * (PLOT.bottom - PLOT.top);
-  const dots = points.length <= MAX_DOT_COUNT ? points : points.slice(-1);
+  const isDense = points.length > MAX_DOT_COUNT;
+  const dots = isDense ? points.slice(-1) : points;
 
   return (
     <View
@@ -69,7 +70,7 @@ export default function WeightChart({chart, label, decimalSeparator}) {
           points={points.map(({x, y}) => `${toX(x)},${toY(y)}`).join(' ')}
           fill="none"
           stroke={colors.accent}
-          strokeWidth={2}
+          strokeWidth={isDense ? 1 : 2}
           strokeLinecap="round"
           strokeLinejoin="round"
         />

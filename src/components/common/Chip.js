@@ -10,6 +10,7 @@ export default function Chip({
   icon,
   trailingIcon,
   isSelected,
+  maxLineCount,
   ...props
 }) {
   const color = isSelected ? 'accent' : 'textPrimary';
@@ -21,7 +22,7 @@ export default function Chip({
         <AppText
           variant="label"
           color={color}
-          numberOfLines={1}
+          numberOfLines={maxLineCount}
           style={styles.label}>
           {label}
         </AppText>
@@ -43,7 +44,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.tight,
     borderWidth: 1,
     borderColor: colors.divider,
-    borderRadius: radii.round,
+    borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
   selected: {borderColor: colors.accent, backgroundColor: colors.accentTint},

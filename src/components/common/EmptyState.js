@@ -31,7 +31,11 @@ const styles = StyleSheet.create({
     gap: spacing.small,
     paddingVertical: spacing.gutter,
   },
-  picture: {alignItems: 'center', justifyContent: 'center'},
+  picture: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: spacing.tight,
+  },
   message: {maxWidth: 288},
   actions: {minWidth: 220, gap: spacing.small, marginTop: spacing.gap},
 });

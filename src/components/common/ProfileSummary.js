@@ -18,7 +18,9 @@ export default function ProfileSummary({
           {title}
         </AppText>
         {Boolean(subtitle) && (
-          <AppText color="textSecondary">{subtitle}</AppText>
+          <AppText color="textSecondary" numberOfLines={3}>
+            {subtitle}
+          </AppText>
         )}
       </View>
     </View>

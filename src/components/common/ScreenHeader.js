@@ -3,16 +3,26 @@ import {
   useNavigationState,
   useRoute,
 } from '@react-navigation/native';
+import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useDispatch} from 'react-redux';
+import {toastDismissed} from '../../store/slices/feedbackSlice';
 import {spacing} from '../../styles/theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
 // The first screen of a stack gets a large title, and later ones a back button.
 export default function ScreenHeader({title, children}) {
+  const dispatch = useDispatch();
   const navigation = useNavigation();
   const {key} = useRoute();
   const isFirstScreen = useNavigationState(({routes}) => routes[0].key === key);
+
+  // A toast from the previous screen would cover this header.
+  useEffect(() => {
+    dispatch(toastDismissed());
+  }, [dispatch]);
+
   return (
     <View style={styles.header}>
       {!isFirstScreen && (

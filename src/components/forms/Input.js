@@ -22,6 +22,8 @@ export default function Input({suffix, isInvalid, style, ...props}) {
         keyboardAppearance="dark"
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.textSecondary}
+        // A multiline input then grows, and iOS keeps its caret in view.
+        scrollEnabled={false}
         selectionColor={colors.accent}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
@@ -50,5 +52,5 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: {minHeight: 94, maxHeight: 180, textAlignVertical: 'top'},
+  multiline: {minHeight: 94, textAlignVertical: 'top'},
 });

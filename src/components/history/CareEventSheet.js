@@ -5,8 +5,9 @@ import {useServices} from '../../hooks/useServices';
 import {useValidatedForm} from '../../hooks/useValidatedForm';
 import {selectBoxById} from '../../store/selectors';
 import {deleteCareEvent, moveCareEvent} from '../../store/thunks/careThunks';
-import {joinDetails} from '../../utils/formatText';
 import {toLocalDate, toLocalTime} from '../../utils/localDate';
+import ListCard from '../common/ListCard';
+import ListRow from '../common/ListRow';
 import FormSheet from '../forms/FormSheet';
 import EventTimeFields from './EventTimeFields';
 
@@ -29,10 +30,13 @@ export default function CareEventSheet({record: event, onClose}) {
 
   return (
     <FormSheet
-      title={joinDetails(ENTRY_TYPE_LABELS[event.type], box.name)}
+      title={ENTRY_TYPE_LABELS[event.type]}
       form={form}
       onDelete={() => dispatch(deleteCareEvent(event))}
       onClose={onClose}>
+      <ListCard>
+        <ListRow icon="tray" title={box.name} />
+      </ListCard>
       <EventTimeFields form={form} />
     </FormSheet>
   );

@@ -1,11 +1,11 @@
-import {useMemo} from 'react';
+import {memo, useMemo} from 'react';
 import {SectionList} from 'react-native';
 import {useSelector} from 'react-redux';
 import {describeEntryForDay} from '../../domain/describeEntry';
 import {useTimeFormatter} from '../../hooks/useTimeFormatter';
 import {
-  selectBoxes,
-  selectCats,
+  selectBoxById,
+  selectCatById,
   selectWeightFormat,
 } from '../../store/selectors';
 import {layout} from '../../styles/layout';
@@ -14,33 +14,47 @@ import ListItem from '../common/ListItem';
 import DayHeader from './DayHeader';
 import EntryRow from './EntryRow';
 
-// days is [{date, entries}]. Other props go to the SectionList.
-export default function DayList({days, ...listProps}) {
-  const boxes = useSelector(selectBoxes);
-  const cats = useSelector(selectCats);
+const selectOwnerName = (state, {boxId, catId}) =>
+  (selectBoxById(state, boxId) ?? selectCatById(state, catId))?.name;
+
+// Memoized, because SectionList renders every mounted row again as it scrolls.
+const DayListItem = memo(({type, record, index, count}) => {
+  const ownerName = useSelector(state => selectOwnerName(state, record));
   const weightFormat = useSelector(selectWeightFormat);
   const formatTime = useTimeFormatter();
+  const entry = {type, record};
+  return (
+    <ListItem index={index} count={count}>
+      <EntryRow
+        entry={entry}
+        title={ownerName}
+        subtitle={describeEntryForDay(entry, weightFormat)}
+        value={record.at && formatTime(toLocalTime(record.at))}
+      />
+    </ListItem>
+  );
+});
+
+const getEntryKey = ({type, record}) => `${type}/${record.id}`;
+
+const renderEntry = ({item, index, section}) => (
+  <DayListItem {...item} index={index} count={section.data.length} />
+);
+
+const renderDayHeader = ({section}) => <DayHeader date={section.key} />;
+
+// days is [{date, entries}]. Other props go to the SectionList.
+export default function DayList({days, ...listProps}) {
   const sections = useMemo(
     () => days.map(day => ({key: day.date, data: day.entries})),
     [days],
   );
-
-  const renderEntry = ({item: entry, index, section}) => (
-    <ListItem index={index} count={section.data.length}>
-      <EntryRow
-        entry={entry}
-        value={entry.record.at && formatTime(toLocalTime(entry.record.at))}
-        {...describeEntryForDay(entry, {boxes, cats, weightFormat})}
-      />
-    </ListItem>
-  );
-
   return (
     <SectionList
       sections={sections}
-      keyExtractor={({type, record}) => `${type}/${record.id}`}
+      keyExtractor={getEntryKey}
       renderItem={renderEntry}
-      renderSectionHeader={({section}) => <DayHeader date={section.key} />}
+      renderSectionHeader={renderDayHeader}
       initialNumToRender={16}
       windowSize={7}
       stickySectionHeadersEnabled={false}

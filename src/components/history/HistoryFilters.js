@@ -25,6 +25,7 @@ function FilterChip({title, allLabel, options, value, onSelect}) {
         label={allOptions.find(option => option.value === value).label}
         accessibilityHint={title}
         trailingIcon="expand"
+        maxLineCount={1}
         isSelected={value !== null}
         onPress={() =>
           showOverlay(OptionSheet, {

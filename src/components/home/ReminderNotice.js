@@ -1,4 +1,5 @@
 import {useDispatch, useSelector} from 'react-redux';
+import {PERMISSION_STATUS} from '../../domain/notifications';
 import {selectDevice, selectPermissions} from '../../store/selectors';
 import {
   exactAlarmOfferDismissed,
@@ -15,7 +16,10 @@ export default function ReminderNotice() {
   const device = useSelector(selectDevice);
   const {notifications, exactAlarms} = useSelector(selectPermissions);
 
-  if (notifications === 'denied' && !device.isReminderCardDismissed) {
+  if (
+    notifications === PERMISSION_STATUS.denied &&
+    !device.isReminderCardDismissed
+  ) {
     return (
       <NoticeCard
         icon="bellOff"
@@ -27,7 +31,8 @@ export default function ReminderNotice() {
   }
 
   const canOfferExactAlarms =
-    notifications === 'granted' && exactAlarms === 'denied';
+    notifications === PERMISSION_STATUS.granted &&
+    exactAlarms === PERMISSION_STATUS.denied;
   if (canOfferExactAlarms && !device.isExactAlarmOfferDismissed) {
     return (
       <NoticeCard

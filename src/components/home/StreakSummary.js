@@ -9,6 +9,7 @@ import {
 } from '../../store/selectors';
 import {colors, radii, spacing} from '../../styles/theme';
 import {formatDateInSentence} from '../../utils/formatDate';
+import {formatNumber} from '../../utils/formatText';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
@@ -41,7 +42,7 @@ export default function StreakSummary({onPress}) {
           </View>
         </Touchable>
         <AppText variant="secondary" color="textSecondary">
-          Best {best}
+          Best {formatNumber(best)}
         </AppText>
       </View>
       {pausePeriod && (

@@ -43,9 +43,10 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     width: '100%',
     maxWidth: 342,
+    paddingVertical: 20,
     borderRadius: radii.sheet,
     backgroundColor: colors.background,
   },
-  content: {gap: spacing.gap, padding: 20},
-  actions: {gap: spacing.gap, padding: 20, paddingTop: spacing.tight},
+  content: {gap: spacing.gap, paddingHorizontal: 20},
+  actions: {gap: spacing.gap, paddingHorizontal: 20, paddingTop: 20},
 });

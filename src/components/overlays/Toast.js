@@ -14,6 +14,11 @@ import Touchable from '../common/Touchable';
 
 const MESSAGE_DURATION_MS = 3500;
 const UNDO_DURATION_MS = 7000;
+const TEXT_PROPS = {
+  variant: 'label',
+  color: 'surface',
+  maxFontSizeMultiplier: 1.5,
+};
 
 export default function Toast() {
   const dispatch = useDispatch();
@@ -50,7 +55,7 @@ export default function Toast() {
           onPress={dismissToast}
           style={styles.message}>
           <Icon name={toast.icon ?? 'check'} color="surface" />
-          <AppText variant="label" color="surface" style={layout.fill}>
+          <AppText {...TEXT_PROPS} style={layout.fill}>
             {toast.message}
           </AppText>
         </Touchable>
@@ -58,7 +63,7 @@ export default function Toast() {
           <Touchable
             onPress={() => dispatch(undoLastChange())}
             style={styles.undo}>
-            <AppText variant="label" color="surface" style={styles.undoLabel}>
+            <AppText {...TEXT_PROPS} style={styles.undoLabel}>
               Undo
             </AppText>
           </Touchable>

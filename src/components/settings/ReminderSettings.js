@@ -1,4 +1,5 @@
 import {useDispatch, useSelector} from 'react-redux';
+import {PERMISSION_STATUS} from '../../domain/notifications';
 import {useDateTimePicker} from '../../hooks/useDateTimePicker';
 import {useTimeFormatter} from '../../hooks/useTimeFormatter';
 import {selectPermissions} from '../../store/selectors';
@@ -27,10 +28,10 @@ function TimeRow({icon, title, value, onChange}) {
 
 function PermissionRow({status}) {
   const dispatch = useDispatch();
-  if (status === 'granted') {
+  if (status === PERMISSION_STATUS.granted) {
     return <ListRow icon="check" title="Notifications" value="Allowed" />;
   }
-  const isDenied = status === 'denied';
+  const isDenied = status === PERMISSION_STATUS.denied;
   return (
     <ListRow
       icon="bellOff"
@@ -78,8 +79,10 @@ export default function ReminderSettings({settings, onChange}) {
         value={settings.fullChangeTime}
         onChange={fullChangeTime => onChange({fullChangeTime})}
       />
-      <PermissionRow status={permissions.notifications} />
-      {permissions.exactAlarms === 'denied' && (
+      {permissions.notifications !== null && (
+        <PermissionRow status={permissions.notifications} />
+      )}
+      {permissions.exactAlarms === PERMISSION_STATUS.denied && (
         <ListRow
           icon="alarm"
           title="Allow on-time reminders"

@@ -1,4 +1,3 @@
-/* global TextEncoder */
 import {indexById} from '../../utils/collections';
 import {listAllEvents} from '../careEventIndex';
 import {

@@ -80,8 +80,6 @@ export const restoreBackup =
     }
     onProgress?.(1);
     // Not awaited, because the system prompt stays open until it is answered.
-    dispatch(requestNotificationPermission()).catch(error =>
-      logger.logError('Failed to request notification permission', error),
-    );
+    dispatch(requestNotificationPermission());
     return {status: TRANSFER_STATUS.completed};
   };

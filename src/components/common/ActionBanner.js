@@ -1,24 +1,20 @@
 import {StyleSheet, View} from 'react-native';
 import {useFontScale} from '../../hooks/useFontScale';
 import {spacing} from '../../styles/theme';
-import Button from '../common/Button';
-import Card from '../common/Card';
-import ListRow from '../common/ListRow';
+import Button from './Button';
+import Card from './Card';
+import ListRow from './ListRow';
 
 const MIN_TEXT_WIDTH = 160;
 
-export default function FullChangeBanner({onDone}) {
+export default function ActionBanner({actionLabel, onAction, ...rowProps}) {
   const flexBasis = MIN_TEXT_WIDTH * useFontScale();
   return (
     <Card isHighlighted style={styles.card}>
       <View style={[styles.text, {flexBasis}]}>
-        <ListRow
-          icon="fullChange"
-          title="Full-change day"
-          subtitle="Whenever you have a moment."
-        />
+        <ListRow {...rowProps} />
       </View>
-      <Button label="Done" onPress={onDone} style={styles.button} />
+      <Button label={actionLabel} onPress={onAction} style={styles.button} />
     </Card>
   );
 }
