@@ -77,6 +77,9 @@ export const createNote = overrides => ({
   ...overrides,
 });
 
+export const createWeight = (date, weightKg) =>
+  createNote({id: `weight-${date}`, date, text: '', tag: 'weight', weightKg});
+
 export const createVisit = overrides => ({
   id: 'visit',
   catId: 'miso',
