@@ -65,7 +65,7 @@ const generateNotes = ({catId, noteCount, dayCount, today, createId}) =>
   Array.from({length: noteCount}, (_, index) => {
     const {tag, text} = NOTE_TEMPLATES[index % NOTE_TEMPLATES.length];
     const age = index / noteCount;
-    const weightKg = Math.round(440 + 22 * age + 3 * Math.sin(index)) / 100;
+    const weightKg = Math.round(440 + 22 * age + 3 * Math.sin(age * 14)) / 100;
     return {
       id: createId(),
       catId,

@@ -1,4 +1,3 @@
-import {archiveBox} from '../src/domain/boxes';
 import {SCOOP, addCareEvents, createEventTime} from '../src/domain/careEvents';
 import {EMPTY_HOUSEHOLD} from '../src/domain/household';
 import {HOUR_MS, addDays, toLocalDate} from '../src/utils/localDate';
@@ -8,7 +7,7 @@ const createTypicalHousehold = now => {
   const getPastDate = dayCount => addDays(toLocalDate(now), -dayCount);
   const household = generateHousehold({
     now,
-    boxCount: 5,
+    boxCount: 4,
     dayCount: 182,
     skippedDates: [5, 6, 15, 37, 55, 75, 95, 115, 135, 155, 170].map(
       getPastDate,
@@ -22,16 +21,13 @@ const createTypicalHousehold = now => {
     batchId: null,
   }));
   return {
-    ...archiveBox(addCareEvents(household, recentScoops), {
-      id: household.boxes[4].id,
-      today: toLocalDate(now),
-    }),
+    ...addCareEvents(household, recentScoops),
     pausePeriods: [{startDate: getPastDate(6), endDate: getPastDate(4)}],
   };
 };
 
-const padNameTo40 = name =>
-  `${name} by the big window in the sunny back room`.slice(0, 39).trim() + '!';
+const lengthenName = name =>
+  `${name} by the big window in the sunny back room`.slice(0, 40).trim();
 
 // Each value takes the current time and returns a household.
 export const SAMPLE_HOUSEHOLDS = {
@@ -46,6 +42,6 @@ export const SAMPLE_HOUSEHOLDS = {
       catCount: 12,
       dayCount: 1820,
       noteCount: 400,
-      formatName: padNameTo40,
+      formatName: lengthenName,
     }),
 };

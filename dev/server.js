@@ -1,7 +1,6 @@
 const fs = require('node:fs');
 const path = require('node:path');
 const Metro = require('metro');
-const previewConfig = require('./metro.config');
 
 const HOST = '127.0.0.1';
 const port = Number(process.env.PORT ?? 8090);
@@ -36,6 +35,9 @@ const printBundlingError = event => {
 };
 
 const startServer = async () => {
+  const previewConfig = await Metro.loadConfig({
+    config: path.join(__dirname, 'metro.config.js'),
+  });
   const config = Metro.mergeConfig(previewConfig, {
     reporter: {update: printBundlingError},
     server: {port},

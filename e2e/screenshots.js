@@ -7,6 +7,23 @@ const {
 } = require('./support/devices');
 const {test} = require('./support/previewApp');
 
+const END_OFFSET = 5000;
+
+// Resolves to whether any visible content moved.
+const scrollContent = (page, offset) =>
+  page.evaluate(top => {
+    const scrollViews = [...document.querySelectorAll('#phone div')].filter(
+      element =>
+        element.scrollHeight > element.clientHeight &&
+        getComputedStyle(element).overflowY === 'auto' &&
+        !element.closest('[aria-hidden="true"]'),
+    );
+    scrollViews.forEach(element => {
+      element.scrollTop = top;
+    });
+    return scrollViews.length > 0;
+  }, offset);
+
 test.use({deviceScaleFactor: 2, expectedErrorPattern: EXPECTED_ERROR_PATTERN});
 
 for (const [deviceName, device] of Object.entries(DEVICES)) {
@@ -18,9 +35,12 @@ for (const [deviceName, device] of Object.entries(DEVICES)) {
         sample: device.sample,
         checkState: async stateName => {
           await waitForTransitions(page);
-          await page.screenshot({
-            path: `screenshots/${deviceName}/${stateName}.png`,
-          });
+          const basePath = `screenshots/${deviceName}/${stateName}`;
+          await page.screenshot({path: `${basePath}.png`});
+          if (await scrollContent(page, END_OFFSET)) {
+            await page.screenshot({path: `${basePath}-end.png`});
+            await scrollContent(page, 0);
+          }
         },
       });
     });

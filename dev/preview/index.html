@@ -40,6 +40,9 @@
       #phone * {
         scrollbar-width: none;
       }
+      ::selection {
+        background: #e8b84a66;
+      }
       #panel {
         display: none;
       }

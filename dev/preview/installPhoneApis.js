@@ -1,4 +1,5 @@
 import {BackHandler, TextInput} from 'react-native';
+import {enableScreens} from 'react-native-screens';
 
 // The Escape key stands in for Android's back button.
 const installBackHandler = () => {
@@ -16,6 +17,8 @@ const installBackHandler = () => {
 
 // Adds the React Native APIs that the app uses and react-native-web lacks.
 export const installPhoneApis = () => {
+  // Detaches inactive tabs, which is the default only on a phone.
+  enableScreens();
   installBackHandler();
   TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 };

@@ -4,7 +4,7 @@ module.exports = {
     await checkState('home');
     await app.pressButton('Scooped');
     await checkState('home-scooped');
-    await app.pressButton(/Lovely/);
+    await app.dismissToast();
     await app.pressButton('Scooped');
     await checkState('another-scoop-dialog');
     await app.pressButton('Not now');
@@ -30,7 +30,7 @@ module.exports = {
     await app.pressButton('Delete');
     await checkState('box-delete-dialog');
     await app.pressButton('Archive instead');
-    await app.pressButton(/is archived/);
+    await app.dismissToast();
     await app.pressButton(/^Archived boxes/);
     await checkState('archived-boxes');
     await app.pressButton(/Resting/);
@@ -83,7 +83,7 @@ module.exports = {
     await app.openTab('Settings');
     await checkState('settings');
     const backupPath = await app.downloadFile('Save a backup');
-    await app.pressButton('Backup saved.');
+    await app.dismissToast();
     const chooserPromise = app.page.waitForEvent('filechooser');
     await app.pressButton('Restore a backup');
     await checkState('progress-dialog');
@@ -98,7 +98,7 @@ module.exports = {
     await app.pressButton('Add away days');
     await checkState('away-sheet');
     await app.pressButton('Save');
-    await app.pressButton('Away days saved.');
+    await app.dismissToast();
     await checkState('away');
     await app.openTab('Home');
     await checkState('home-away');

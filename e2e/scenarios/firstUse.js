@@ -22,7 +22,7 @@ module.exports = {
     await app.pressButton(/^Needs you most/);
     await checkState('box-detail-new');
     await app.pressButton('Archive');
-    await app.pressButton(/is archived/);
+    await app.dismissToast();
     await checkState('home-empty');
     await app.pressButton(/^Archived boxes/);
     await app.pressButton(/^Bring back/);

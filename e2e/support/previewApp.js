@@ -15,10 +15,20 @@ const createPreviewApp = page => {
     page.getByRole(role, {name, exact: true}).filter({visible: true});
   const getButton = name => getByRole('button', name);
   const pressButton = name => getButton(name).first().click();
+  const fillField = (label, text) => getByRole('textbox', label).fill(text);
+  const openTab = name => getByRole('tab', name).click();
+
+  const eraseAllData = async () => {
+    await openTab('Settings');
+    await pressButton('Erase all data');
+    await fillField('Type ERASE to confirm', 'ERASE');
+    await pressButton('Erase');
+    await getButton('Start').waitFor();
+  };
 
   const pickValue = async (fieldName, value) => {
     await pressButton(fieldName);
-    await getByRole('textbox', /^Choose a/).fill(value);
+    await fillField(/^Choose a/, value);
     await pressButton('Done');
   };
 
@@ -50,9 +60,16 @@ const createPreviewApp = page => {
     chooseFile,
     downloadFile,
     getHeading: name => getByRole('heading', name),
-    fillField: (label, text) => getByRole('textbox', label).fill(text),
+    fillField,
+    eraseAllData,
     chooseOption: name => getByRole('radio', name).first().click(),
-    openTab: name => getByRole('tab', name).click(),
+    openTab,
+    dismissToast: () =>
+      page.evaluate(() =>
+        window.sandglowPreview.store.dispatch({
+          type: 'feedback/toastDismissed',
+        }),
+      ),
     loadSample: name => callControl('loadSample', name),
     setTime: instant => callControl('setTime', instant),
     setPermission: (name, status) => callControl('setPermission', name, status),
