@@ -2,8 +2,8 @@
 // month, oldest first. It has no entry for a month without events.
 import {
   compareValues,
+  countLeadingMatches,
   groupByKey,
-  memoizeByReference,
 } from '../utils/collections';
 import {toMonth} from '../utils/localDate';
 
@@ -13,13 +13,17 @@ const compareEvents = (left, right) =>
   compareValues(left.localDate, right.localDate) ||
   compareValues(left.at, right.at);
 
-export const groupEventsByDate = memoizeByReference(monthEvents =>
-  groupByKey(monthEvents, event => event.localDate),
-);
-
 export const listEventsOnDate = (careEventsByMonth, date) => {
-  const monthEvents = careEventsByMonth[toMonth(date)];
-  return (monthEvents && groupEventsByDate(monthEvents).get(date)) ?? [];
+  const events = careEventsByMonth[toMonth(date)] ?? [];
+  const startIndex = countLeadingMatches(
+    events,
+    event => event.localDate < date,
+  );
+  let endIndex = startIndex;
+  while (events[endIndex]?.localDate === date) {
+    endIndex += 1;
+  }
+  return events.slice(startIndex, endIndex);
 };
 
 export const listAllEvents = careEventsByMonth =>
@@ -27,11 +31,23 @@ export const listAllEvents = careEventsByMonth =>
     .sort()
     .flatMap(month => careEventsByMonth[month]);
 
+// Only the events after the earliest added one are sorted. A scoop has none.
+const mergeEvents = (sortedEvents, addedEvents) => {
+  const earliestEvent = addedEvents.reduce((earliest, event) =>
+    compareEvents(event, earliest) < 0 ? event : earliest,
+  );
+  const index = countLeadingMatches(
+    sortedEvents,
+    event => compareEvents(event, earliestEvent) <= 0,
+  );
+  const laterEvents = sortedEvents.slice(index).concat(addedEvents);
+  return sortedEvents.slice(0, index).concat(laterEvents.sort(compareEvents));
+};
+
 export const insertEvents = (careEventsByMonth, events) => {
   const result = {...careEventsByMonth};
   for (const [month, addedEvents] of groupByKey(events, getEventMonth)) {
-    const monthEvents = result[month] ?? [];
-    result[month] = monthEvents.concat(addedEvents).sort(compareEvents);
+    result[month] = mergeEvents(result[month] ?? [], addedEvents);
   }
   return result;
 };

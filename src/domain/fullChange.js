@@ -1,10 +1,10 @@
-import dayjs from 'dayjs';
-import {toEpochMs, toLocalDate} from '../utils/localDate';
+import {addDaysToInstant, toEpochMs, toLocalDate} from '../utils/localDate';
 
 export const calculateFullChangeDueAt = box =>
-  dayjs(box.lastFullChangeAt ?? box.createdAt)
-    .add(box.fullChangeIntervalDays, 'day')
-    .valueOf();
+  addDaysToInstant(
+    box.lastFullChangeAt ?? box.createdAt,
+    box.fullChangeIntervalDays,
+  );
 
 export const calculateFullChangeDueDate = box =>
   toLocalDate(calculateFullChangeDueAt(box));

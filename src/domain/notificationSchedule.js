@@ -12,7 +12,7 @@ import {
   buildPromptContent,
   calculateNextOccurrence,
 } from './notifications';
-import {findPeriodAt} from './periods';
+import {findPeriodAt, normalizePeriods} from './periods';
 import {isFreshDay} from './streak';
 
 const SINGLE_REMINDER_COUNT = 30;
@@ -26,7 +26,10 @@ const listSkippedPeriods = (household, firstDate) => {
     period => period.endDate > firstDate,
   );
   return household.settings.quietWhenFresh && isFreshDay(household, firstDate)
-    ? [...periods, {startDate: firstDate, endDate: addDays(firstDate, 1)}]
+    ? normalizePeriods([
+        ...periods,
+        {startDate: firstDate, endDate: addDays(firstDate, 1)},
+      ])
     : periods;
 };
 

@@ -1,34 +1,41 @@
 import {formatDate} from '../utils/formatDate';
 import {findPeriodAt, getLastDate, normalizePeriods} from './periods';
-import {clearStreakCache} from './streak';
+import {invalidateStreakCache} from './streak';
 
 // Pause periods never overlap, so startDate identifies one.
 const omitPeriod = (periods, startDate) =>
   periods.filter(period => period.startDate !== startDate);
 
-const setPausePeriods = (household, periods) => ({
-  ...clearStreakCache(household),
+const setPausePeriods = (household, periods, firstChangedDate) => ({
+  ...invalidateStreakCache(household, firstChangedDate),
   pausePeriods: normalizePeriods(periods),
 });
 
 export const savePausePeriod = (household, {period, replacedStartDate}) =>
-  setPausePeriods(household, [
-    ...omitPeriod(household.pausePeriods, replacedStartDate),
-    period,
-  ]);
+  setPausePeriods(
+    household,
+    [...omitPeriod(household.pausePeriods, replacedStartDate), period],
+    [period.startDate, replacedStartDate ?? period.startDate].sort()[0],
+  );
 
 export const deletePausePeriod = (household, startDate) =>
-  setPausePeriods(household, omitPeriod(household.pausePeriods, startDate));
+  setPausePeriods(
+    household,
+    omitPeriod(household.pausePeriods, startDate),
+    startDate,
+  );
 
 export const endPausePeriod = (household, today) => {
   const period = findPeriodAt(household.pausePeriods, today);
   if (!period) {
     return household;
   }
-  return savePausePeriod(household, {
-    period: {startDate: period.startDate, endDate: today},
-    replacedStartDate: period.startDate,
-  });
+  const otherPeriods = omitPeriod(household.pausePeriods, period.startDate);
+  return setPausePeriods(
+    household,
+    [...otherPeriods, {...period, endDate: today}],
+    today,
+  );
 };
 
 export const describePausePeriod = (period, today) => {

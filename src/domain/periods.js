@@ -1,13 +1,18 @@
 // A period is {startDate, endDate} in local dates. endDate is exclusive, and
 // null while the period is open.
-import {compareValues} from '../utils/collections';
+import {compareValues, countLeadingMatches} from '../utils/collections';
 import {addDays} from '../utils/localDate';
 
-export const findPeriodAt = (periods, date) =>
-  periods.find(
-    ({startDate, endDate}) =>
-      startDate <= date && (endDate === null || date < endDate),
+export const hasPeriodEnded = ({endDate}, date) =>
+  endDate !== null && endDate <= date;
+
+// periods must be sorted and disjoint, as normalizePeriods returns them.
+export const findPeriodAt = (periods, date) => {
+  const index = countLeadingMatches(periods, period =>
+    hasPeriodEnded(period, date),
   );
+  return periods[index]?.startDate <= date ? periods[index] : undefined;
+};
 
 export const isDateInPeriods = (periods, date) =>
   findPeriodAt(periods, date) !== undefined;

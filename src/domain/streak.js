@@ -88,7 +88,7 @@ export const clearStreakCache = household => ({
   streakCache: {...household.streakCache, current: 0, computedForDate: null},
 });
 
-// Every change to events or activePeriods passes its earliest date through here.
+// Every change to events or periods passes its earliest date through here.
 export const invalidateStreakCache = (household, changedDate) => {
   const {computedForDate} = household.streakCache;
   return computedForDate !== null && changedDate <= computedForDate

@@ -18,6 +18,21 @@ export const splitIntoChunks = (items, chunkSize) =>
     items.slice(index * chunkSize, (index + 1) * chunkSize),
   );
 
+// Binary search. Every item that satisfies predicate must precede every other.
+export const countLeadingMatches = (items, predicate) => {
+  let low = 0;
+  let high = items.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (predicate(items[middle])) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
+};
+
 export const findById = (records, id) =>
   records.find(record => record.id === id);
 

@@ -6,7 +6,15 @@ export const MINUTE_MS = 60 * 1000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-export const toLocalDate = instant => dayjs(instant).format('YYYY-MM-DD');
+const padNumber = (value, length = 2) => String(value).padStart(length, '0');
+
+// This and addDaysToInstant run several times for each box on every change, so
+// they use Date, which is several times faster than dayjs.
+export const toLocalDate = instant => {
+  const date = new Date(instant);
+  const year = padNumber(date.getFullYear(), 4);
+  return `${year}-${padNumber(date.getMonth() + 1)}-${padNumber(date.getDate())}`;
+};
 
 export const toLocalTime = instant => dayjs(instant).format('HH:mm');
 
@@ -17,8 +25,14 @@ export const toEpochMs = (date, time = '12:00') =>
 
 export const toMonth = date => date.slice(0, 7);
 
+// Returns epoch milliseconds at the same wall-clock time.
+export const addDaysToInstant = (instant, dayCount) => {
+  const result = new Date(instant);
+  return result.setDate(result.getDate() + dayCount);
+};
+
 export const addDays = (date, dayCount) =>
-  toLocalDate(dayjs(date).add(dayCount, 'day'));
+  toLocalDate(addDaysToInstant(toEpochMs(date), dayCount));
 
 export const addMonths = (date, monthCount) =>
   toLocalDate(dayjs(date).add(monthCount, 'month'));
@@ -37,7 +51,7 @@ export const getWeekdayIndexFromMonday = date => (dayjs(date).day() + 6) % 7;
 export const listDatesInMonth = month =>
   Array.from(
     {length: dayjs(`${month}-01`).daysInMonth()},
-    (_, index) => `${month}-${String(index + 1).padStart(2, '0')}`,
+    (_, index) => `${month}-${padNumber(index + 1)}`,
   );
 
 // Steps by month because one dayjs call per day is slow over years of dates.
