@@ -38,7 +38,8 @@ const syncStreakCache = (state, previousState) => {
     return state;
   }
   const household = updateStreakCache(state.household, state.session.today);
-  return {...state, household};
+  // Immer would otherwise traverse the history when a toast stores it for undo.
+  return {...state, household: Object.freeze(household)};
 };
 
 export const rootReducer = (previousState, action) => {

@@ -48,12 +48,21 @@ export const createPersistence = ({keyValueStore, logger}, getStore) => {
       persistor = persistStore(getStore(), null, resolve);
     });
     loadedState = undefined;
+  };
+
+  // A second persistStore call on one store never finishes.
+  const applyStoredState = async state => {
+    if (persistor === null) {
+      await startPersistor(state);
+    } else {
+      dispatch(persistedStateReplaced(state));
+    }
     dispatch(storageStatusChanged(STORAGE_STATUS.ready));
   };
 
   const readState = async () => {
     try {
-      await startPersistor(await engine.readState());
+      await applyStoredState(await engine.readState());
     } catch (error) {
       logger.logError('Failed to read the stored state', error);
       const status =
@@ -93,11 +102,7 @@ export const createPersistence = ({keyValueStore, logger}, getStore) => {
   // they were.
   const replaceState = async state => {
     await engine.overwriteState(state);
-    if (persistor === null) {
-      await startPersistor(state);
-    } else {
-      dispatch(persistedStateReplaced(state));
-    }
+    await applyStoredState(state);
   };
 
   return {

@@ -28,15 +28,23 @@ const serializeChangedChunks = (name, records, savedRecords = []) => {
   return entries;
 };
 
-// Immer does not descend into a frozen array. Without this, it deep-freezes the
-// whole history during the first change.
-const freezePartitions = partitions => partitions.forEach(Object.freeze);
+// A rejected setMany may still have committed, so whatever it would have changed
+// is no longer known, and the next write includes it.
+const omitChangedPartitions = (saved, partitions) => ({
+  partitions: new Map(
+    [...saved.partitions].filter(
+      ([name, records]) => records === partitions.get(name),
+    ),
+  ),
+  rootJson: null,
+});
 
 export const createStorageEngine = ({keyValueStore, logger}) => {
   const enqueueTask = createTaskQueue();
   // What storage is known to hold: {partitions, rootJson}. Null until a read
-  // succeeds, which blocks writeState.
+  // succeeds, which blocks writeState. rootJson is null when it is not known.
   let saved = null;
+  let overwriteCount = 0;
 
   const readValues = async keys => {
     const batches = splitIntoChunks(keys, MAX_KEYS_PER_CALL);
@@ -70,13 +78,15 @@ export const createStorageEngine = ({keyValueStore, logger}) => {
     }
     const partitions = await readPartitions(rootJson);
     const state = joinPartitions(partitions);
-    freezePartitions(partitions);
     saved = {partitions, rootJson};
     return state;
   };
 
   // A failure leaves only garbage, which the next launch removes.
   const removeUnlistedKeys = async () => {
+    if (saved.rootJson === null) {
+      return;
+    }
     try {
       const chunkKeys = [...parseRootValue(saved.rootJson).values()].flat();
       const listedKeys = new Set([ROOT_KEY, ...chunkKeys]);
@@ -104,8 +114,13 @@ export const createStorageEngine = ({keyValueStore, logger}) => {
       }
     });
     if (Object.keys(entries).length > 0) {
-      // setMany is one transaction: a crash leaves the old state or the new one.
-      await keyValueStore.setMany(entries);
+      try {
+        // One transaction: a crash leaves the old state or the new one.
+        await keyValueStore.setMany(entries);
+      } catch (error) {
+        saved &&= omitChangedPartitions(saved, partitions);
+        throw error;
+      }
     }
     saved = {partitions, rootJson};
     if (hasRootChanged) {
@@ -116,21 +131,28 @@ export const createStorageEngine = ({keyValueStore, logger}) => {
   const writeState = state => {
     // redux-persist mutates state later, so it is split before the task waits.
     const partitions = splitState(state);
-    return enqueueTask(() => {
+    const expectedOverwriteCount = overwriteCount;
+    return enqueueTask(async () => {
       if (saved === null) {
         throw new Error('writeState was called before a successful readState');
       }
-      return writeDifference(partitions, saved);
+      // A change made during an overwrite must not bring the old data back.
+      if (overwriteCount === expectedOverwriteCount) {
+        await writeDifference(partitions, saved);
+      }
     });
   };
 
   // Replaces whatever storage holds, readable or not.
   const overwriteState = state => {
     const partitions = splitState(state);
-    freezePartitions(partitions);
-    return enqueueTask(() =>
-      writeDifference(partitions, {partitions: new Map(), rootJson: null}),
-    );
+    return enqueueTask(async () => {
+      await writeDifference(partitions, {
+        partitions: new Map(),
+        rootJson: null,
+      });
+      overwriteCount += 1;
+    });
   };
 
   return {

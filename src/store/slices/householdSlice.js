@@ -21,9 +21,10 @@ import {
 } from '../../domain/pausePeriods';
 
 // Domain functions get the plain state, because reading years of events through
-// an Immer draft creates a proxy for each of them.
+// an Immer draft creates a proxy for each of them. Immer also traverses a result,
+// unless it is frozen.
 const createReducerFrom = updateHousehold => (draft, action) =>
-  updateHousehold(original(draft), action.payload);
+  Object.freeze(updateHousehold(original(draft), action.payload));
 
 const completeOnboarding = (household, {box, reminderTime}) =>
   updateSettings(addBox(household, box), {onboarded: true, reminderTime});
