@@ -3,7 +3,7 @@ import {toIsoString, toLocalDate} from '../utils/localDate';
 import {setLinkedCats} from './boxCats';
 import {deleteEvents} from './careEventIndex';
 import {listBoxEvents} from './careEvents';
-import {normalizePeriods} from './periods';
+import {hasPeriodEnded, normalizePeriods} from './periods';
 import {clearStreakCache, invalidateStreakCache} from './streak';
 
 export const DEFAULT_BOX_FIELDS = {
@@ -44,10 +44,10 @@ export const addBox = (household, {id, fields, catIds, now}) => {
 };
 
 export const archiveBox = (household, {id, today}) => {
-  const periods = findById(household.boxes, id).activePeriods.map(period => ({
-    ...period,
-    endDate: period.endDate ?? today,
-  }));
+  // After the clock has moved back, a closed period can also end after today.
+  const periods = findById(household.boxes, id).activePeriods.map(period =>
+    hasPeriodEnded(period, today) ? period : {...period, endDate: today},
+  );
   return {
     ...invalidateStreakCache(household, today),
     boxes: updateById(household.boxes, id, {

@@ -1,4 +1,4 @@
-import {groupByKey} from '../utils/collections';
+import {findById, groupByKey} from '../utils/collections';
 import {MINUTE_MS, toIsoString, toLocalDate} from '../utils/localDate';
 import {
   deleteEvents,
@@ -52,7 +52,15 @@ export const addCareEvents = (household, events) => {
   };
 };
 
-export const deleteCareEvent = (household, event) => {
+// An open edit sheet holds a copy of its event, which Undo can move or delete.
+const findStoredEvent = ({careEventsByMonth}, {id, localDate}) =>
+  findById(listEventsOnDate(careEventsByMonth, localDate), id) ??
+  findById(listAllEvents(careEventsByMonth), id);
+
+const isLatestEvent = (box, {boxId, at}) =>
+  box.id === boxId && (box.lastScoopAt === at || box.lastFullChangeAt === at);
+
+const deleteStoredEvent = (household, event) => {
   const careEventsByMonth = deleteEvents(household.careEventsByMonth, [event]);
   const recalculateBox = box =>
     applyEventsToBox(
@@ -63,15 +71,25 @@ export const deleteCareEvent = (household, event) => {
     ...invalidateStreakCache(household, event.localDate),
     careEventsByMonth,
     boxes: household.boxes.map(box =>
-      box.id === event.boxId ? recalculateBox(box) : box,
+      isLatestEvent(box, event) ? recalculateBox(box) : box,
     ),
   };
 };
 
-export const moveCareEvent = (household, {event, instant}) =>
-  addCareEvents(deleteCareEvent(household, event), [
-    {...event, ...createEventTime(instant)},
+export const deleteCareEvent = (household, event) => {
+  const storedEvent = findStoredEvent(household, event);
+  return storedEvent ? deleteStoredEvent(household, storedEvent) : household;
+};
+
+export const moveCareEvent = (household, {event, instant}) => {
+  const storedEvent = findStoredEvent(household, event);
+  if (!storedEvent) {
+    return household;
+  }
+  return addCareEvents(deleteStoredEvent(household, storedEvent), [
+    {...storedEvent, ...createEventTime(instant)},
   ]);
+};
 
 const listRecentEvents = ({careEventsByMonth}, now) => {
   const windowStart = now - DUPLICATE_WINDOW_MS;
