@@ -30,6 +30,7 @@ module.exports = defineConfig({
   projects: [
     {name: 'flows', testMatch: '*.spec.js'},
     {name: 'screenshots', testMatch: 'screenshots.js'},
+    {name: 'timings', testMatch: 'screenTimings.js'},
   ],
   use: {
     baseURL,
