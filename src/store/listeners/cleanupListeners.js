@@ -1,11 +1,12 @@
 import {listPhotoUris} from '../../domain/photos';
-import {selectHousehold} from '../selectors';
+import {selectHousehold, selectIsStorageReady} from '../selectors';
 import {appLaunched} from '../slices/sessionSlice';
 import {deleteUnusedPhotos} from '../thunks/photoThunks';
 
 export const startCleanupListeners = startListening => {
   startListening({
     predicate: (_, state, previousState) =>
+      selectIsStorageReady(previousState) &&
       selectHousehold(state) !== selectHousehold(previousState),
     effect: (_, {dispatch, getOriginalState}) => {
       const previousHousehold = selectHousehold(getOriginalState());

@@ -1,4 +1,5 @@
 import {INITIAL_PERSISTED_STATE} from '../rootReducer';
+import {selectIsStorageReady} from '../selectors';
 
 const PERSISTED_KEYS = Object.keys(INITIAL_PERSISTED_STATE);
 
@@ -6,6 +7,7 @@ const PERSISTED_KEYS = Object.keys(INITIAL_PERSISTED_STATE);
 export const startSaveListener = startListening =>
   startListening({
     predicate: (_, state, previousState) =>
+      selectIsStorageReady(previousState) &&
       PERSISTED_KEYS.some(key => state[key] !== previousState[key]),
     effect: (_, {extra}) => extra.persistence.saveState(),
   });

@@ -9,8 +9,9 @@ import {appLaunched} from '../slices/sessionSlice';
 
 export const startWidgetListener = startListening => {
   startListening({
+    // The load itself is excluded, or a launch would reload the widgets twice.
     predicate: (action, state, previousState) =>
-      selectIsStorageReady(state) &&
+      selectIsStorageReady(previousState) &&
       (appLaunched.match(action) ||
         selectHousehold(state) !== selectHousehold(previousState) ||
         selectLocale(state) !== selectLocale(previousState)),

@@ -57,11 +57,12 @@ export const joinPartitions = partitions => {
     }
     return partitions.get(name);
   };
-  const careEventsByMonth = Object.fromEntries(
-    [...partitions]
-      .filter(([name]) => isEventPartition(name))
-      .map(([name, events]) => [name.slice(EVENT_PREFIX.length), events]),
-  );
+  const careEventsByMonth = {};
+  partitions.forEach((records, name) => {
+    if (isEventPartition(name)) {
+      careEventsByMonth[name.slice(EVENT_PREFIX.length)] = records;
+    }
+  });
   return {
     household: {
       boxes: getRecords('boxes'),
