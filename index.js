@@ -8,7 +8,7 @@ import {createAppStore} from './src/store/createAppStore';
 import {subscribeToNotificationEvents} from './src/store/thunks/notificationThunks';
 
 // The screens and the background handlers share this one store. A headless
-// start runs this file and never mounts App.
+// start on Android runs this file and never mounts App.
 const services = createServices();
 const store = createAppStore(services);
 store.dispatch(subscribeToNotificationEvents());
