@@ -1,6 +1,7 @@
 // A command takes the context {model, household, now, today} and the generated
 // parameters. It returns {thunk, changes, isUndoable}: the app's thunk and the
 // same change to the reference model. It returns null when no screen offers it.
+import {listAllEvents} from '../../src/domain/careEventIndex';
 import * as awayThunks from '../../src/store/thunks/awayThunks';
 import * as boxThunks from '../../src/store/thunks/boxThunks';
 import * as careThunks from '../../src/store/thunks/careThunks';
@@ -15,12 +16,10 @@ import {
 } from './referenceModel';
 
 export const listNamedEvents = ({boxes, careEventsByMonth}) =>
-  Object.values(careEventsByMonth)
-    .flat()
-    .map(event => {
-      const boxName = boxes.find(box => box.id === event.boxId)?.name;
-      return {event, key: serializeEvent({...event, boxName})};
-    });
+  listAllEvents(careEventsByMonth).map(event => {
+    const boxName = boxes.find(box => box.id === event.boxId)?.name;
+    return {event, key: serializeEvent({...event, boxName})};
+  });
 
 const pickItem = (items, index) => items[index % items.length] ?? null;
 

@@ -5,7 +5,6 @@ import {parseBackup} from '../../src/domain/backup/parseBackup';
 import {listPhotoUris} from '../../src/domain/photos';
 import {
   selectHasSaveFailed,
-  selectHousehold,
   selectStorageStatus,
 } from '../../src/store/selectors';
 import {deleteCat} from '../../src/store/thunks/catThunks';
@@ -18,6 +17,7 @@ import {
   createNote,
   createVisit,
 } from '../support/factories';
+import {selectDecodedHousehold} from '../support/selectDecodedHousehold';
 import {createTestStore, flushPromises} from '../support/testStore';
 import {createFaultyStorage} from './faultyStorage';
 import {createSimulation, summarizeState} from './simulation';
@@ -53,7 +53,7 @@ const readStateAfterRestart = async ({clock, keyValueStore}) => {
 // The summary omits generated ids, so that separate runs are comparable.
 const summarizeRestart = async services => {
   const state = await readStateAfterRestart(services);
-  const household = selectHousehold(state);
+  const household = selectDecodedHousehold(state);
   const {cats, healthNotes, vetVisits, pausePeriods, settings} = household;
   const storedUris = await services.photoStore.listPhotos();
   return {
@@ -157,8 +157,8 @@ test('storage equals memory whenever no save failure is reported', async () => {
           const state = getStore().getState();
           if (!selectHasSaveFailed(state)) {
             const storedState = await readStateAfterRestart(services);
-            expect(selectHousehold(storedState)).toEqual(
-              selectHousehold(state),
+            expect(selectDecodedHousehold(storedState)).toEqual(
+              selectDecodedHousehold(state),
             );
           }
         }

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import {generateHousehold} from '../../dev/generateHousehold';
 import {HEALTH_NOTE} from '../../src/domain/catRecords';
-import {selectHousehold} from '../../src/store/selectors';
 import {scoopHousehold} from '../../src/store/thunks/careThunks';
 import {saveCatRecord} from '../../src/store/thunks/catThunks';
 import {
@@ -10,6 +9,7 @@ import {
   createNote,
   createVisit,
 } from '../support/factories';
+import {selectDecodedHousehold} from '../support/selectDecodedHousehold';
 import {
   createTestStore,
   flushPromises,
@@ -65,9 +65,9 @@ const expectValuesUnderLimit = createScenario =>
       );
       expect(Math.max(...byteCounts)).toBeLessThan(MAX_VALUE_BYTES);
       // The limit must not be met by dropping records.
-      expect(selectHousehold((await launchStore(services)).getState())).toEqual(
-        selectHousehold(store.getState()),
-      );
+      expect(
+        selectDecodedHousehold((await launchStore(services)).getState()),
+      ).toEqual(selectDecodedHousehold(store.getState()));
     }),
     {
       seed: SEED,

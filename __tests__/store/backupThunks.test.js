@@ -1,9 +1,10 @@
 import {generateHousehold} from '../../dev/generateHousehold';
 import {countRecords} from '../../src/domain/backup/countRecords';
-import {selectDevice, selectHousehold} from '../../src/store/selectors';
+import {selectDevice} from '../../src/store/selectors';
 import {saveBackup} from '../../src/store/thunks/backupThunks';
 import {eraseAllData} from '../../src/store/thunks/eraseThunks';
 import {DEFAULT_NOW, createHousehold} from '../support/factories';
+import {selectDecodedHousehold} from '../support/selectDecodedHousehold';
 import {
   createTestStore,
   flushPromises,
@@ -25,7 +26,7 @@ const runRoundTrip = async app => {
   await app.store.dispatch(saveBackup());
   await app.store.dispatch(eraseAllData());
   await flushPromises();
-  expect(selectHousehold(app.store.getState()).boxes).toEqual([]);
+  expect(selectDecodedHousehold(app.store.getState()).boxes).toEqual([]);
   await restoreText(app, getSharedText(app));
 };
 
@@ -52,11 +53,11 @@ test('50,000 events survive backup, erase, restore and a restart', async () => {
       dayCount: 1725,
     }),
   });
-  const expectedHousehold = selectHousehold(app.store.getState());
+  const expectedHousehold = selectDecodedHousehold(app.store.getState());
 
   await runRoundTrip(app);
 
-  const household = selectHousehold(
+  const household = selectDecodedHousehold(
     (await launchStore(app.services)).getState(),
   );
   expect(countRecords(household).eventCount).toBe(50025);

@@ -5,7 +5,6 @@ import {createStorageEngine} from '../../src/store/persistence/createStorageEngi
 import {INITIAL_PERSISTED_STATE} from '../../src/store/rootReducer';
 import {
   selectHasSaveFailed,
-  selectHousehold,
   selectStorageStatus,
 } from '../../src/store/selectors';
 import {householdActions} from '../../src/store/slices/householdSlice';
@@ -19,6 +18,7 @@ import {
   saveState,
 } from '../../src/store/thunks/lifecycleThunks';
 import {createEvent, createHousehold} from '../support/factories';
+import {selectDecodedHousehold} from '../support/selectDecodedHousehold';
 import {
   createTestServices,
   createTestStore,
@@ -30,7 +30,8 @@ const decemberScoop = createEvent('2026-12-30T08:00');
 const household = createHousehold({events: [decemberScoop]});
 
 const countEvents = store =>
-  listAllEvents(selectHousehold(store.getState()).careEventsByMonth).length;
+  listAllEvents(selectDecodedHousehold(store.getState()).careEventsByMonth)
+    .length;
 
 const attemptChange = async store => {
   store.dispatch(householdActions.settingsUpdated({weightUnit: 'lb'}));
@@ -54,8 +55,8 @@ test('a restart loads the household that was saved', async () => {
 
   const restartedStore = await launchStore(services);
 
-  expect(selectHousehold(restartedStore.getState())).toEqual(
-    selectHousehold(store.getState()),
+  expect(selectDecodedHousehold(restartedStore.getState())).toEqual(
+    selectDecodedHousehold(store.getState()),
   );
 });
 
@@ -137,6 +138,7 @@ test.each([
   ['a root without partitions', 'root', '{"schemaVersion":1,"chunkCounts":{}}'],
   ['a missing root', 'root', undefined],
   ['a truncated month', 'careEvents/2026-12/0', '{"boxIds":["up'],
+  ['a month without its columns', 'careEvents/2026-12/0', '{"ids":["a"]}'],
   ['a missing month', 'careEvents/2026-12/0', undefined],
   ['an object in place of the boxes', 'boxes/0', '{}'],
   ['null settings', 'settings/0', '[null]'],

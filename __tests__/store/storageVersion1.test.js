@@ -5,6 +5,7 @@ import {createAppStore} from '../../src/store/createAppStore';
 import {scoopHousehold} from '../../src/store/thunks/careThunks';
 import {loadState} from '../../src/store/thunks/lifecycleThunks';
 import storedValues from '../fixtures/storageVersion1.json';
+import {selectDecodedHousehold} from '../support/selectDecodedHousehold';
 import {
   createTestServices,
   flushPromises,
@@ -27,7 +28,7 @@ const loadFixture = async () => {
 test('schemaVersion 1 opens with every household record', async () => {
   const {store} = await loadFixture();
 
-  expect(store.getState().household).toEqual({
+  expect(selectDecodedHousehold(store.getState())).toEqual({
     boxes: [
       {
         id: 'upstairs',
@@ -187,7 +188,9 @@ test('a scoop added to schemaVersion 1 survives a restart', async () => {
   store.dispatch(scoopHousehold());
   await flushPromises();
 
-  const {household} = (await launchStore(services)).getState();
+  const household = selectDecodedHousehold(
+    (await launchStore(services)).getState(),
+  );
 
   expect(household.careEventsByMonth['2027-01']).toMatchObject([
     {id: 'event-2'},

@@ -1,5 +1,5 @@
 import {createFakePhotoStore} from '../../dev/fakePhotoStore';
-import {selectDevice, selectHousehold} from '../../src/store/selectors';
+import {selectDevice} from '../../src/store/selectors';
 import {pickBackup, restoreBackup} from '../../src/store/thunks/restoreThunks';
 import backupVersion1 from '../fixtures/backupVersion1.json';
 import {
@@ -11,6 +11,7 @@ import {
   createNote,
   createVisit,
 } from '../support/factories';
+import {selectDecodedHousehold} from '../support/selectDecodedHousehold';
 import {createTestStore, flushPromises} from '../support/testStore';
 
 export const FIXTURE_TEXT = JSON.stringify(backupVersion1);
@@ -38,7 +39,7 @@ export const createPopulatedApp = async () => {
 
 // Everything that a restore replaces, in memory and on disk.
 export const readAppData = ({store, services, photoFiles}) => ({
-  household: selectHousehold(store.getState()),
+  household: selectDecodedHousehold(store.getState()),
   device: selectDevice(store.getState()),
   storedEntries: services.keyValueStore.getEntries(),
   photos: Object.fromEntries(photoFiles),

@@ -9,9 +9,9 @@ import {
 import App from '../../App';
 import {createFakeDateTimePicker} from '../../dev/fakeDateTimePicker';
 import {createAppStore} from '../../src/store/createAppStore';
-import {selectHousehold} from '../../src/store/selectors';
 import {subscribeToNotificationEvents} from '../../src/store/thunks/notificationThunks';
 import {createCat, createHousehold} from './factories';
+import {selectDecodedHousehold} from './selectDecodedHousehold';
 import {createTestServices} from './testStore';
 
 jest.mock(
@@ -59,7 +59,7 @@ export const mountApp = async services => {
   return {
     services,
     store,
-    getHousehold: () => selectHousehold(store.getState()),
+    getHousehold: () => selectDecodedHousehold(store.getState()),
   };
 };
 

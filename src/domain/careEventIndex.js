@@ -1,11 +1,15 @@
 // careEventsByMonth maps 'YYYY-MM' to the events whose localDate is in that
-// month, oldest first. It has no entry for a month without events.
+// month, oldest first. It has no entry for a month without events. A month loaded
+// from storage is {encodedChunks} until it changes, so that a launch decodes
+// only what Home shows. Read events through the functions of this file.
 import {
   compareValues,
   countLeadingMatches,
   groupByKey,
+  memoizeByReference,
 } from '../utils/collections';
 import {toMonth} from '../utils/localDate';
+import {decodeCareEvents} from './careEventColumns';
 
 const getEventMonth = event => toMonth(event.localDate);
 
@@ -13,8 +17,17 @@ const compareEvents = (left, right) =>
   compareValues(left.localDate, right.localDate) ||
   compareValues(left.at, right.at);
 
+const decodeChunks = memoizeByReference(encodedChunks =>
+  [].concat(...encodedChunks.map(decodeCareEvents)),
+);
+
+export const decodeMonth = (monthEvents = []) =>
+  Array.isArray(monthEvents)
+    ? monthEvents
+    : decodeChunks(monthEvents.encodedChunks);
+
 export const listEventsOnDate = (careEventsByMonth, date) => {
-  const events = careEventsByMonth[toMonth(date)] ?? [];
+  const events = decodeMonth(careEventsByMonth[toMonth(date)]);
   const startIndex = countLeadingMatches(
     events,
     event => event.localDate < date,
@@ -29,7 +42,7 @@ export const listEventsOnDate = (careEventsByMonth, date) => {
 export const listAllEvents = careEventsByMonth =>
   Object.keys(careEventsByMonth)
     .sort()
-    .flatMap(month => careEventsByMonth[month]);
+    .flatMap(month => decodeMonth(careEventsByMonth[month]));
 
 // Only the events after the earliest added one are sorted. A scoop has none.
 const mergeEvents = (sortedEvents, addedEvents) => {
@@ -47,7 +60,7 @@ const mergeEvents = (sortedEvents, addedEvents) => {
 export const insertEvents = (careEventsByMonth, events) => {
   const result = {...careEventsByMonth};
   for (const [month, addedEvents] of groupByKey(events, getEventMonth)) {
-    result[month] = mergeEvents(result[month] ?? [], addedEvents);
+    result[month] = mergeEvents(decodeMonth(result[month]), addedEvents);
   }
   return result;
 };
@@ -56,7 +69,7 @@ export const deleteEvents = (careEventsByMonth, events) => {
   const deletedIds = new Set(events.map(event => event.id));
   const result = {...careEventsByMonth};
   for (const month of new Set(events.map(getEventMonth))) {
-    const monthEvents = result[month] ?? [];
+    const monthEvents = decodeMonth(result[month]);
     result[month] = monthEvents.filter(event => !deletedIds.has(event.id));
     if (result[month].length === 0) {
       delete result[month];

@@ -3,7 +3,7 @@ import {createTaskQueue} from '../../utils/createTaskQueue';
 import {
   getChunkKey,
   joinPartitions,
-  parseChunk,
+  parsePartition,
   serializeChunk,
   splitPartition,
   splitState,
@@ -59,8 +59,8 @@ export const createStorageEngine = ({keyValueStore, logger}) => {
     const values = await readValues([...keysByName.values()].flat());
     const partitions = new Map();
     keysByName.forEach((keys, name) => {
-      const chunks = keys.map(key => parseChunk(name, values[key]));
-      partitions.set(name, [].concat(...chunks));
+      const chunkJsons = keys.map(key => values[key]);
+      partitions.set(name, parsePartition(name, chunkJsons));
     });
     return partitions;
   };

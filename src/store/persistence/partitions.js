@@ -1,7 +1,8 @@
-// The persisted state is stored as named partitions, each an array of records.
+// The persisted state is stored as named partitions, each a list of records.
 // A partition is stored as chunks of a fixed record count, one chunk per key.
+import {encodeCareEvents, validateColumns} from '../../domain/careEventColumns';
+import {decodeMonth} from '../../domain/careEventIndex';
 import {splitIntoChunks} from '../../utils/collections';
-import {decodeCareEvents, encodeCareEvents} from './careEventCodec';
 
 const EVENT_PREFIX = 'careEvents/';
 
@@ -15,26 +16,34 @@ const isEventPartition = name => name.startsWith(EVENT_PREFIX);
 const getChunkSize = name =>
   isEventPartition(name) ? EVENTS_PER_CHUNK : RECORDS_PER_CHUNK;
 
-const isRecord = value => value !== null && typeof value === 'object';
+const isRecordArray = value =>
+  Array.isArray(value) && value[0] !== null && typeof value[0] === 'object';
 
 export const getChunkKey = (name, index) => `${name}/${index}`;
 
 export const countChunks = (name, records) =>
+  records.encodedChunks?.length ??
   Math.ceil(records.length / getChunkSize(name));
 
 export const splitPartition = (name, records) =>
-  splitIntoChunks(records, getChunkSize(name));
+  splitIntoChunks(
+    isEventPartition(name) ? decodeMonth(records) : records,
+    getChunkSize(name),
+  );
 
 export const serializeChunk = (name, records) =>
   JSON.stringify(isEventPartition(name) ? encodeCareEvents(records) : records);
 
-export const parseChunk = (name, json) => {
-  const value = JSON.parse(json);
-  const records = isEventPartition(name) ? decodeCareEvents(value) : value;
-  if (!Array.isArray(records) || !isRecord(records[0])) {
+export const parsePartition = (name, chunkJsons) => {
+  const chunks = chunkJsons.map(json => JSON.parse(json));
+  if (isEventPartition(name)) {
+    chunks.forEach(validateColumns);
+    return {encodedChunks: chunks};
+  }
+  if (!chunks.every(isRecordArray)) {
     throw new Error(`A chunk of partition ${name} is not an array of records`);
   }
-  return records;
+  return [].concat(...chunks);
 };
 
 export const splitState = ({household, device, usageEvents}) => {

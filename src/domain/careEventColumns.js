@@ -39,26 +39,35 @@ export const encodeCareEvents = events => {
   };
 };
 
-// Runs for every event at launch, so its loops call no function.
-export const decodeCareEvents = ({ids, boxIds, groups}) => {
-  const {values: boxIdValues, indexes: boxIdIndexes} = boxIds;
+// Throws unless decodeCareEvents can read columns.
+export const validateColumns = ({ids, boxIds, groups}) => {
   const {sizes, types, instants, localDates, batchIds} = groups;
-  const events = new Array(ids.length);
-  let index = 0;
-  for (let groupIndex = 0; groupIndex < sizes.length; groupIndex += 1) {
+  const groupColumns = [types.indexes, instants, localDates.indexes, batchIds];
+  const isValid =
+    sizes.reduce((sum, size) => sum + size) === ids.length &&
+    boxIds.indexes.length === ids.length &&
+    groupColumns.every(column => column.length === sizes.length) &&
+    [boxIds, types, localDates].every(({values}) => values.length > 0);
+  if (!isValid) {
+    throw new Error(
+      `The columns of ${ids.length} care events differ in length`,
+    );
+  }
+};
+
+export const decodeCareEvents = ({ids, boxIds, groups}) => {
+  const {sizes, types, instants, localDates, batchIds} = groups;
+  const events = [];
+  sizes.forEach((size, groupIndex) => {
     const type = types.values[types.indexes[groupIndex]];
     const at = instants[groupIndex];
     const localDate = localDates.values[localDates.indexes[groupIndex]];
     const batchId = batchIds[groupIndex];
-    const endIndex = index + sizes[groupIndex];
-    while (index < endIndex) {
-      const boxId = boxIdValues[boxIdIndexes[index]];
-      events[index] = {id: ids[index], type, boxId, at, localDate, batchId};
-      index += 1;
+    const endIndex = events.length + size;
+    for (let index = events.length; index < endIndex; index += 1) {
+      const boxId = boxIds.values[boxIds.indexes[index]];
+      events.push({id: ids[index], type, boxId, at, localDate, batchId});
     }
-  }
-  if (index !== ids.length) {
-    throw new Error(`groups.sizes adds up to ${index}; expected ${ids.length}`);
-  }
+  });
   return events;
 };
