@@ -88,6 +88,11 @@ module.exports = {
     restrictImports(['./index.js'], []),
     restrictImports(['./App.js', 'src/styles/**'], [serviceImports]),
     restrictImports(['src/services/**'], banLayersAbove('domain')),
+    // This service is a component, so it shares the app's dialog parts.
+    restrictImports(
+      ['src/services/dateTimePicker/**'],
+      banLayersAbove('components'),
+    ),
     ...LAYERS.map(layer =>
       restrictImports(
         [`src/${layer}/**`],

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useBackButton} from '../src/hooks/useBackButton';
 import PickerDialog from '../src/services/dateTimePicker/PickerDialog';
 import {toEpochMs, toLocalDate, toLocalTime} from '../src/utils/localDate';
 
@@ -10,7 +9,6 @@ export const createFakeDateTimePicker = Input =>
     const [text, setText] = useState(
       isDate ? toLocalDate(value) : toLocalTime(value),
     );
-    useBackButton(onClose);
 
     const handleDone = () => {
       onClose();

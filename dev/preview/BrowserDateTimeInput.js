@@ -2,7 +2,8 @@ import {colors, radii, typography} from '../../src/styles/theme';
 
 const style = {
   ...typography.input,
-  margin: '8px 20px',
+  alignSelf: 'stretch',
+  margin: '0 20px 8px',
   padding: 14,
   border: `1px solid ${colors.outline}`,
   borderRadius: radii.control,

@@ -29,6 +29,21 @@ module.exports = {
     await checkState('archived-boxes-empty');
   },
 
+  'a box with a photo and an unbroken name': async ({app, checkState}) => {
+    await app.pressButton('Start');
+    await app.pressButton('Scooped');
+    await app.pressButton('Add a box');
+    await app.chooseFile('Choose photo', await createPhotoFile());
+    await app.getButton('Remove photo').waitFor();
+    await app.fillField('Name', 'W'.repeat(40));
+    await app.pressButton('Save');
+    await checkState('home-photo');
+    await app.pressButton(/^Needs you most/);
+    await checkState('box-detail-photo');
+    await app.pressButton('Scoop this box');
+    await checkState('box-detail-scooped');
+  },
+
   'a first cat': async ({app, checkState}) => {
     await app.pressButton('Start');
     await app.openTab('Cats');

@@ -27,6 +27,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.gap,
     paddingVertical: spacing.small,
   },
-  text: {flexGrow: 1, flexShrink: 1},
-  button: {marginVertical: 6},
+  // The button grows noticeably only when it wraps onto its own line.
+  text: {flexGrow: 100, flexShrink: 1},
+  button: {flexGrow: 1, marginVertical: 6},
 });

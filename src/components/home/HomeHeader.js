@@ -19,7 +19,7 @@ export default function HomeHeader() {
   return (
     <View>
       <View style={styles.dateRow}>
-        <AppText variant="secondary" color="textSecondary">
+        <AppText variant="secondary" color="textSecondary" style={styles.date}>
           {formatWeekdayDate(today, today)}
         </AppText>
         <ScoopedEarlierButton />
@@ -34,12 +34,10 @@ export default function HomeHeader() {
 const styles = StyleSheet.create({
   dateRow: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: spacing.small,
     minHeight: MIN_TOUCH_SIZE,
   },
+  date: {flex: 1, paddingVertical: spacing.gap},
   greeting: {marginTop: -spacing.gap, pointerEvents: 'none'},
 });

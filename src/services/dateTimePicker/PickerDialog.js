@@ -1,69 +1,41 @@
-import {Pressable, StyleSheet, Text, View} from 'react-native';
-import {Button} from 'react-native-paper';
-import {colors, radii, spacing, typography} from '../../styles/theme';
+import {StyleSheet, View} from 'react-native';
+import AppText from '../../components/common/AppText';
+import Backdrop from '../../components/overlays/Backdrop';
+import DialogActions from '../../components/overlays/DialogActions';
+import {colors, radii, spacing} from '../../styles/theme';
 
-// iOS pickers are inline views, so this presents one with Cancel and Done.
+// Unlike Dialog, it gives children its full width: the iOS calendar needs 320
+// points.
 export default function PickerDialog({title, onCancel, onDone, children}) {
-  const renderButton = (label, onPress) => (
-    <Button
-      contentStyle={styles.button}
-      labelStyle={typography.button}
-      maxFontSizeMultiplier={1.7}
-      onPress={onPress}>
-      {label}
-    </Button>
-  );
-
   return (
-    <View
-      role="dialog"
-      aria-modal
-      aria-label={title}
-      onAccessibilityEscape={onCancel}
-      style={styles.backdrop}>
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={onCancel}
-        style={StyleSheet.absoluteFill}
-      />
+    <Backdrop label={title} onDismiss={onCancel}>
       <View style={styles.dialog}>
-        <Text role="heading" maxFontSizeMultiplier={1.6} style={styles.title}>
+        <AppText role="heading" variant="header" style={styles.inset}>
           {title}
-        </Text>
-        {children}
-        <View style={styles.actions}>
-          {renderButton('Cancel', onCancel)}
-          {renderButton('Done', onDone)}
+        </AppText>
+        <View style={styles.picker}>{children}</View>
+        <View style={styles.inset}>
+          <DialogActions
+            confirmLabel="Done"
+            onCancel={onCancel}
+            onConfirm={onDone}
+          />
         </View>
       </View>
-    </View>
+    </Backdrop>
   );
 }
 
 const styles = StyleSheet.create({
-  backdrop: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.backdrop,
-  },
   dialog: {
-    minWidth: 288,
-    maxWidth: '100%',
+    gap: spacing.gap,
+    width: '100%',
+    maxWidth: 342,
+    margin: 'auto',
+    paddingVertical: 20,
     borderRadius: radii.sheet,
     backgroundColor: colors.background,
   },
-  title: {
-    ...typography.header,
-    margin: 20,
-    marginBottom: spacing.small,
-    color: colors.textPrimary,
-  },
-  actions: {
-    flexDirection: 'row',
-    justifyContent: 'flex-end',
-    padding: spacing.small,
-  },
-  button: {minHeight: 48},
+  inset: {marginHorizontal: 20},
+  picker: {alignItems: 'center'},
 });
