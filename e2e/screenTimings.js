@@ -1,10 +1,9 @@
 // Prints the time from a tap to the frame that shows its result, on the release
-// bundle with the CPU slowed down. It is a benchmark and asserts no time.
+// bundle. It is a benchmark and asserts no time.
 const {test} = require('./support/previewApp');
 
 const SAMPLES = ['Typical', '20 years', 'Foster'];
-const CPU_SLOWDOWN = 4;
-const RUN_COUNT = 3;
+const RUN_COUNT = 5;
 const IDLE_MS = 1000;
 
 // [name, start of the tapped control's label, text that appears or disappears]
@@ -53,8 +52,6 @@ test('screen timings', async ({app, page}) => {
     route.continue({url: `${route.request().url()}&dev=false`}),
   );
   await app.openPreview();
-  const devTools = await page.context().newCDPSession(page);
-  await devTools.send('Emulation.setCPUThrottlingRate', {rate: CPU_SLOWDOWN});
 
   const table = {};
   for (const sample of SAMPLES) {

@@ -1,3 +1,4 @@
+import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import AppText from '../components/common/AppText';
@@ -42,8 +43,15 @@ export default function TabBar({state, navigation, insets}) {
     );
   };
 
-  const showHome = () =>
-    navigation.navigate('HomeTab', {screen: 'Home', pop: true});
+  // Navigating to the visible screen would render every navigator again.
+  const showHome = () => {
+    const route = state.routes[state.index];
+    const screenName =
+      getFocusedRouteNameFromRoute(route) ?? TABS[route.name].screenName;
+    if (screenName !== 'Home') {
+      navigation.navigate('HomeTab', {screen: 'Home', pop: true});
+    }
+  };
 
   return (
     <View style={styles.container}>

@@ -1,4 +1,4 @@
-import {Text} from 'react-native';
+import {StyleSheet, Text} from 'react-native';
 import {colors, typography} from '../../styles/theme';
 
 // Titles are already large, so they grow less with the phone's text size.
@@ -15,6 +15,7 @@ export default function AppText({
     <Text
       maxFontSizeMultiplier={MAX_SCALE_BY_VARIANT[variant] ?? 2}
       style={[
+        styles.text,
         typography[variant],
         {color: colors[color], textAlign: align},
         style,
@@ -23,3 +24,6 @@ export default function AppText({
     />
   );
 }
+
+// In a row, text may shrink below its longest word, which then wraps.
+const styles = StyleSheet.create({text: {minWidth: 0}});
