@@ -107,7 +107,8 @@ export const pressButtonTwice = name => {
   });
 };
 
-export const openTab = name => pressControl('tab', name);
+// Jest runs as iOS, where a tab has the button role.
+export const openTab = pressButton;
 
 export const chooseOption = name => pressControl('radio', name);
 

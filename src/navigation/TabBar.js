@@ -1,5 +1,5 @@
 import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import AppText from '../components/common/AppText';
 import Icon from '../components/common/Icon';
@@ -9,6 +9,9 @@ import {TAB_BAR_OVERHANG} from '../styles/layout';
 import {colors, spacing} from '../styles/theme';
 import ScoopButton from './ScoopButton';
 import {TABS} from './tabs';
+
+// iOS has no accessibility trait for a tab.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export default function TabBar({state, navigation, insets}) {
   const dispatch = useDispatch();
@@ -30,7 +33,7 @@ export default function TabBar({state, navigation, insets}) {
     return (
       <Touchable
         key={route.key}
-        role="tab"
+        role={TAB_ROLE}
         aria-label={screenName}
         aria-selected={isSelected}
         onPress={handlePress}

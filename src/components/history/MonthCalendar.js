@@ -39,7 +39,7 @@ export default function MonthCalendar({
 
   const renderDay = (day, index) =>
     day === null ? (
-      <View key={index} style={layout.fill} />
+      <View key={index} style={styles.blankCell} />
     ) : (
       <CalendarDay
         key={index}
@@ -112,6 +112,8 @@ const styles = StyleSheet.create({
     paddingTop: spacing.tight,
   },
   row: {flexDirection: 'row', alignItems: 'center'},
+  // Yoga gives flex items equal widths only when their minWidth is equal.
+  blankCell: {flex: 1, minWidth: MIN_TOUCH_SIZE},
   weekdays: {marginVertical: spacing.tight},
   legend: {
     flexDirection: 'row',

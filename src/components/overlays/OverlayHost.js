@@ -38,7 +38,11 @@ export default function OverlayHost({children}) {
   const topOverlay = findTopOverlay(overlays);
   return (
     <OverlayContext value={showOverlay}>
-      <View aria-hidden={topOverlay !== undefined} style={layout.fill}>
+      {/* A collapsable view would re-parent the navigator when aria-hidden changes. */}
+      <View
+        collapsable={false}
+        aria-hidden={topOverlay !== undefined}
+        style={layout.fill}>
         {children}
       </View>
       {overlays.map(({id, Component, props, isClosing}) => (
