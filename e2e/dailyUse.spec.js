@@ -78,3 +78,23 @@ test('the panel on a wide window opens a box from its prompt', async ({
   await expect(app.getHeading('Box 1')).toBeVisible();
   await expect(app.getButton('Done')).toBeVisible();
 });
+
+test('Scooped takes no tap at the moment that Save uncovers it', async ({
+  app,
+}) => {
+  await app.pressButton('Add a box');
+  await app.fillField('Name', 'Porch');
+
+  const tapTargetLabel = await app.getButton('Save').evaluate(async button => {
+    const {x, y, width, height} = button.getBoundingClientRect();
+    button.click();
+    while (button.isConnected) {
+      await new Promise(requestAnimationFrame);
+    }
+    return document
+      .elementFromPoint(x + width / 2, y + height / 2)
+      .closest('button')?.ariaLabel;
+  });
+
+  expect(tapTargetLabel).toBeUndefined();
+});

@@ -44,3 +44,25 @@ test('a double tap on Save logs one event', async ({app}) => {
 
   await expect(app.getButton(/^Box 1, Scooped/)).toHaveCount(1);
 });
+
+test('a field scrolled into view stays above Save in a short window', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({width: 375, height: 407});
+  await app.openPreview();
+  await app.loadSample('Typical');
+  await app.openTab('Cats');
+  await app.pressButton(/^Miso/);
+  await app.pressButton('Add a vet visit');
+  await app.getHeading('Vet visit').hover();
+  const field = app.getByRole('textbox', 'Notes');
+
+  await expect(async () => {
+    await field.evaluate(element => element.scrollIntoView({block: 'nearest'}));
+    const {y, height} = await field.boundingBox();
+    expect(y + height).toBeLessThan(
+      (await app.getButton('Save').boundingBox()).y,
+    );
+  }).toPass();
+});

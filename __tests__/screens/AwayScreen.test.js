@@ -92,3 +92,12 @@ test('a last day before the first gets a message', async () => {
     'The last day can’t be before the first.',
   );
 });
+
+test('a first day after the last day moves the last day to it', async () => {
+  await openAway();
+  await pressButton('Add away days');
+
+  await pickValue(/^First day/, '2027-06-10');
+
+  expect(getButton('Last day, 10 Jun')).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {createNote, createVisit, createWeight} from '../support/factories';
 import {
   chooseOption,
@@ -153,4 +154,22 @@ describe.each([
 
     expect(getButton(rowName)).toBeOnTheScreen();
   });
+});
+
+test('choosing Weight removes the message about missing text', async () => {
+  await openCat();
+  await pressButton('Add a health note');
+  await pressButton('Save');
+
+  await chooseOption('Weight');
+
+  expect(screen.queryByText('Write a few words.')).toBeNull();
+});
+
+test('a field’s message is announced to screen readers', async () => {
+  await saveWeight('0');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Enter one number above 0, like 4.5.',
+  );
 });

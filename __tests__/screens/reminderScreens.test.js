@@ -3,6 +3,7 @@ import {createFakeNotifier} from '../../dev/fakeNotifier';
 import {navigationRequested} from '../../src/store/slices/navigationRequestSlice';
 import {createCat, createHousehold, createVisit} from '../support/factories';
 import {
+  chooseOption,
   createAppServices,
   getHeading,
   getHouseholdRing,
@@ -152,4 +153,24 @@ test('the widget URL opens Home', async () => {
   await openUrl('sandglow://home');
 
   expect(getHouseholdRing()).toBeOnTheScreen();
+});
+
+test('the widget URL closes an open dialog', async () => {
+  await renderApp({household: createHousehold()});
+  await pressButton(/^Needs you most/);
+  await pressButton('Delete');
+
+  await openUrl('sandglow://home');
+
+  expect(getHouseholdRing()).toBeOnTheScreen();
+});
+
+test('the widget URL asks before closing an edited sheet', async () => {
+  await renderApp({household: createHousehold()});
+  await pressButton('Scooped earlier');
+  await chooseOption('Last night');
+
+  await openUrl('sandglow://home');
+
+  expect(getHeading('Discard your changes?')).toBeOnTheScreen();
 });

@@ -1,7 +1,9 @@
 import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import {fireEvent, render, screen} from '@testing-library/react-native';
+import {Provider} from 'react-redux';
 import AndroidDateTimePicker from '../../src/services/dateTimePicker/AndroidDateTimePicker';
 import IosDateTimePicker from '../../src/services/dateTimePicker/IosDateTimePicker';
+import {createTestStore} from '../support/testStore';
 
 const PICKED_DATE = new Date('2027-01-09T20:30');
 
@@ -20,9 +22,14 @@ const spyOnAndroidDialog = () =>
 test.each([
   ['Done', [[PICKED_DATE]]],
   ['Cancel', []],
-])('on iOS, %s after a change confirms %j', (label, expectedCalls) => {
+])('on iOS, %s after a change confirms %j', async (label, expectedCalls) => {
+  const {store} = await createTestStore();
   const props = createProps();
-  render(<IosDateTimePicker {...props} />);
+  render(
+    <Provider store={store}>
+      <IosDateTimePicker {...props} />
+    </Provider>,
+  );
   fireEvent(screen.getByTestId('native-picker'), 'change', {
     nativeEvent: {timestamp: PICKED_DATE.getTime()},
   });

@@ -4,7 +4,7 @@ import {useForm} from 'react-hook-form';
 
 // onSave receives the schema's output, at most once however often Save is tapped.
 export const useValidatedForm = ({schema, defaultValues, onSave}) => {
-  const {control, formState, handleSubmit, setValue, watch} = useForm({
+  const {control, formState, handleSubmit, setValue, trigger, watch} = useForm({
     defaultValues,
     resolver: valibotResolver(schema),
   });
@@ -17,14 +17,22 @@ export const useValidatedForm = ({schema, defaultValues, onSave}) => {
     }
   };
 
+  // One field can decide whether another is valid, so all are checked again.
+  const setField = (name, value) => {
+    setValue(name, value, {shouldDirty: true});
+    if (formState.isSubmitted) {
+      trigger();
+    }
+  };
+
   return {
     control,
+    hasErrors: Object.keys(formState.errors).length > 0,
     isDirty: formState.isDirty,
     isFinished: () => isFinishedRef.current,
     finishForm,
     submitForm: handleSubmit(values => finishForm(() => onSave(values))),
-    setField: (name, value) =>
-      setValue(name, value, {shouldDirty: true, shouldValidate: true}),
+    setField,
     watchField: watch,
   };
 };

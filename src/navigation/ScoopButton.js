@@ -1,7 +1,9 @@
+import {useIsFocused} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import DuplicateCareDialog from '../components/boxes/DuplicateCareDialog';
 import AppText from '../components/common/AppText';
+import DoubleTapGuard from '../components/common/DoubleTapGuard';
 import Icon from '../components/common/Icon';
 import Touchable from '../components/common/Touchable';
 import {SCOOP} from '../domain/careEvents';
@@ -14,6 +16,8 @@ export default function ScoopButton({onScooped}) {
   const dispatch = useDispatch();
   const showOverlay = useOverlay();
   const isEnabled = useSelector(selectHasActiveBox);
+  // An edit screen's Save button lies directly over this one.
+  const isUncovered = useIsFocused();
   const color = isEnabled ? 'surface' : 'textSecondary';
 
   const logScoop = options => {
@@ -40,6 +44,7 @@ export default function ScoopButton({onScooped}) {
           Scooped
         </AppText>
       </Touchable>
+      <DoubleTapGuard isActive={isUncovered} />
     </View>
   );
 }

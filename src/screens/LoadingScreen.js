@@ -1,6 +1,6 @@
-import {useEffect, useState} from 'react';
 import {ActivityIndicator} from 'react-native';
 import Screen from '../components/common/Screen';
+import {useDelayedFlag} from '../hooks/useDelayedFlag';
 import {layout} from '../styles/layout';
 import {colors} from '../styles/theme';
 
@@ -8,12 +8,7 @@ const INDICATOR_DELAY_MS = 600;
 
 // Matches the launch screen, and shows an indicator only when the read is slow.
 export default function LoadingScreen() {
-  const [isSlow, setIsSlow] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsSlow(true), INDICATOR_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isSlow = useDelayedFlag(true, INDICATOR_DELAY_MS);
 
   return (
     <Screen isFullScreen>

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import MessageScreen from '../components/app/MessageScreen';
-import AppText from '../components/common/AppText';
+import AlertText from '../components/common/AlertText';
 import Button from '../components/common/Button';
 import EraseDialog from '../components/settings/EraseDialog';
 import {useDataTransfer} from '../components/settings/useDataTransfer';
@@ -39,9 +39,7 @@ export default function RecoveryScreen() {
   return (
     <MessageScreen {...TEXT_BY_STATUS[status]}>
       {hasRetried && (
-        <AppText role="alert" variant="secondary" color="error" align="center">
-          They still didn’t open.
-        </AppText>
+        <AlertText message="They still didn’t open." align="center" />
       )}
       <Button label="Try again" onPress={handleRetryPress} />
       <Button label="Restore a backup" mode="outlined" onPress={startRestore} />

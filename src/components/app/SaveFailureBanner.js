@@ -5,7 +5,7 @@ import {useDispatch} from 'react-redux';
 import {saveState} from '../../store/thunks/lifecycleThunks';
 import {layout} from '../../styles/layout';
 import {colors, spacing} from '../../styles/theme';
-import AppText from '../common/AppText';
+import AlertText from '../common/AlertText';
 import TextButton from '../common/TextButton';
 
 const RETRY_INTERVAL_MS = 5000;
@@ -23,14 +23,12 @@ export default function SaveFailureBanner() {
   return (
     <View
       style={[styles.banner, {paddingBottom: Math.max(bottom, spacing.small)}]}>
-      <AppText
-        role="alert"
-        aria-live="polite"
-        variant="secondary"
+      <AlertText
+        message="Your latest changes aren’t saved yet. Your phone may be low on space."
+        color="textPrimary"
         maxFontSizeMultiplier={1.3}
-        style={layout.fill}>
-        Your latest changes aren’t saved yet. Your phone may be low on space.
-      </AppText>
+        style={layout.fill}
+      />
       <TextButton label="Try again" onPress={() => dispatch(saveState())} />
     </View>
   );

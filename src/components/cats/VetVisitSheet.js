@@ -54,7 +54,7 @@ export default function VetVisitSheet({record, catId = record.catId, onClose}) {
         <DateField
           form={form}
           name="date"
-          dependentName="followUpDate"
+
           label="Date"
           maximumDate={today}
         />

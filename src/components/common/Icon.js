@@ -25,7 +25,6 @@ import PawPrint from 'lucide-react-native/icons/paw-print';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Settings from 'lucide-react-native/icons/settings';
-import Share from 'lucide-react-native/icons/share';
 import Sheet from 'lucide-react-native/icons/sheet';
 import Shield from 'lucide-react-native/icons/shield';
 import Shovel from 'lucide-react-native/icons/shovel';
@@ -71,7 +70,6 @@ const ICONS = {
   remove: Minus,
   scoop: Shovel,
   settings: Settings,
-  share: Share,
   shield: Shield,
   sparkles: Sparkles,
   summary: ClipboardList,

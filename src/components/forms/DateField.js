@@ -1,18 +1,13 @@
 import {useController} from 'react-hook-form';
 import DateInput from './DateInput';
 
-// dependentName is a field whose error can change with this date.
-export default function DateField({form, name, dependentName, ...inputProps}) {
-  const {field, fieldState} = useController({
-    control: form.control,
-    name,
-    rules: {deps: dependentName},
-  });
+export default function DateField({form, name, ...inputProps}) {
+  const {field, fieldState} = useController({control: form.control, name});
   return (
     <DateInput
       value={field.value}
       error={fieldState.error?.message}
-      onChange={field.onChange}
+      onChange={date => form.setField(name, date)}
       {...inputProps}
     />
   );

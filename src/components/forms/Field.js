@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import AlertText from '../common/AlertText';
 import AppText from '../common/AppText';
 
 // A label above an input, and below it the error or else the hint.
@@ -11,15 +12,7 @@ export default function Field({label, hint, error, children}) {
         </AppText>
       )}
       {children}
-      {error && (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="secondary"
-          color="error">
-          {error}
-        </AppText>
-      )}
+      {error && <AlertText message={error} />}
       {hint && !error && (
         <AppText variant="secondary" color="textSecondary">
           {hint}

@@ -3,11 +3,11 @@ import {KeyboardAvoidingView, StyleSheet} from 'react-native';
 import {useOverlay} from '../../hooks/useOverlay';
 import {layout} from '../../styles/layout';
 import {spacing} from '../../styles/theme';
-import Button from '../common/Button';
 import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';
 import ScrollContent from '../common/ScrollContent';
 import DiscardDialog from '../overlays/DiscardDialog';
+import FormActions from './FormActions';
 
 export default function FormScreen({title, form, children}) {
   const navigation = useNavigation();
@@ -27,7 +27,7 @@ export default function FormScreen({title, form, children}) {
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
         <ScreenHeader title={title} />
         <ScrollContent contentStyle={styles.content}>{children}</ScrollContent>
-        <Button label="Save" onPress={form.submitForm} style={styles.save} />
+        <FormActions form={form} style={styles.actions} />
       </KeyboardAvoidingView>
     </Screen>
   );
@@ -35,5 +35,5 @@ export default function FormScreen({title, form, children}) {
 
 const styles = StyleSheet.create({
   content: {gap: spacing.gutter, paddingBottom: spacing.gutter},
-  save: {margin: spacing.gutter, marginTop: spacing.small},
+  actions: {margin: spacing.gutter, marginTop: spacing.small},
 });

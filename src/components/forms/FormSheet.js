@@ -1,11 +1,8 @@
 import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
-import {StyleSheet, View} from 'react-native';
 import {useOverlay} from '../../hooks/useOverlay';
-import {layout} from '../../styles/layout';
-import {spacing} from '../../styles/theme';
-import Button from '../common/Button';
 import DiscardDialog from '../overlays/DiscardDialog';
 import Sheet from '../overlays/Sheet';
+import FormActions from './FormActions';
 import {TextInputContext} from './Input';
 
 export default function FormSheet({title, form, onDelete, onClose, children}) {
@@ -28,16 +25,7 @@ export default function FormSheet({title, form, onDelete, onClose, children}) {
       onClose={onClose}
       onDismiss={handleDismiss}
       action={
-        <View style={styles.actions}>
-          {onDelete && (
-            <Button
-              label="Delete"
-              mode="outlined"
-              onPress={handleDeletePress}
-            />
-          )}
-          <Button label="Save" onPress={form.submitForm} style={layout.fill} />
-        </View>
+        <FormActions form={form} onDelete={onDelete && handleDeletePress} />
       }>
       <TextInputContext value={BottomSheetTextInput}>
         {children}
@@ -45,7 +33,3 @@ export default function FormSheet({title, form, onDelete, onClose, children}) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: {flexDirection: 'row', gap: spacing.gap},
-});

@@ -12,7 +12,7 @@ export default function EventTimeFields({form}) {
       <DateField
         form={form}
         name="date"
-        dependentName="time"
+
         label="Date"
         maximumDate={today}
       />

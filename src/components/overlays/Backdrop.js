@@ -1,16 +1,17 @@
 import {Pressable, StyleSheet, View} from 'react-native';
-import {useBackButton} from '../../hooks/useBackButton';
+import {useDismissRequest} from '../../hooks/useDismissRequest';
 import {layout} from '../../styles/layout';
 import {colors} from '../../styles/theme';
 
 // Dims the app behind children. A tap outside them, Android's back button and
 // VoiceOver's escape gesture each call onDismiss.
 export default function Backdrop({label, onDismiss, children}) {
-  useBackButton(onDismiss);
+  useDismissRequest(onDismiss);
   return (
     <View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={label}
       onAccessibilityEscape={onDismiss}
       style={layout.fill}>

@@ -1,15 +1,14 @@
 import {useEffect} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import DoubleTapGuard, {DOUBLE_TAP_MS} from '../common/DoubleTapGuard';
 
 const FADE_DURATION_MS = 180;
 
-// While fading out, the layer still absorbs touches, so the second tap of a
-// double tap reaches neither its buttons nor the screen below.
 export default function OverlayLayer({
   id,
   isTop,
@@ -23,7 +22,7 @@ export default function OverlayLayer({
   useEffect(() => {
     opacity.set(withTiming(isClosing ? 0 : 1, {duration: FADE_DURATION_MS}));
     if (isClosing) {
-      const timer = setTimeout(() => onClosed(id), FADE_DURATION_MS);
+      const timer = setTimeout(() => onClosed(id), DOUBLE_TAP_MS);
       return () => clearTimeout(timer);
     }
   }, [id, isClosing, onClosed, opacity]);
@@ -31,7 +30,7 @@ export default function OverlayLayer({
   return (
     <Animated.View aria-hidden={!isTop} style={[styles.layer, fadeStyle]}>
       {children}
-      {isClosing && <View collapsable={false} style={styles.layer} />}
+      <DoubleTapGuard isActive={!isClosing} />
     </Animated.View>
   );
 }

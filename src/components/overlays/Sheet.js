@@ -79,7 +79,11 @@ export default function Sheet({
           keyboardBlurBehavior="restore"
           topInset={insets.top + spacing.small}
           onClose={onClose}>
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          {/* The margin keeps a focused field above the footer, and the padding
+              adds the footer to the height that the sheet measures. */}
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            style={{marginBottom: footerHeight}}>
             <View style={[styles.content, {paddingBottom: footerHeight}]}>
               {children}
             </View>

@@ -25,6 +25,13 @@ export default function AwaySheet({period, onClose}) {
     },
   });
 
+  const changeFirstDate = date => {
+    form.setField('firstDate', date);
+    if (date > form.watchField('lastDate')) {
+      form.setField('lastDate', date);
+    }
+  };
+
   return (
     <FormSheet
       title="Away days"
@@ -35,7 +42,7 @@ export default function AwaySheet({period, onClose}) {
         <DateField
           form={form}
           name="firstDate"
-          dependentName="lastDate"
+          onChange={changeFirstDate}
           label="First day"
         />
         <DateField form={form} name="lastDate" label="Last day" />

@@ -6,7 +6,7 @@ import {FULL_CHANGE, SCOOP} from '../careEvents';
 import {TAG_LABELS} from '../catRecords';
 
 export const MIN_DATE = '1980-01-01';
-export const MAX_DATE = '2099-12-31';
+const MAX_DATE = '2099-12-31';
 export const SCOOP_INTERVAL_RANGE = {min: 12, max: 72};
 export const FULL_CHANGE_INTERVAL_RANGE = {min: 3, max: 60};
 
