@@ -14,7 +14,7 @@ export default function FormActions({form, onDelete, style}) {
           color="textSecondary"
           align="center"
           maxFontSizeMultiplier={1.3}>
-          Not saved yet. See the message above.
+          Not saved yet. Check the marked field.
         </AppText>
       )}
       <View style={styles.buttons}>
