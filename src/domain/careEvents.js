@@ -1,4 +1,4 @@
-import {findById, groupByKey} from '../utils/collections';
+import {findById, findMinimum, groupByKey} from '../utils/collections';
 import {MINUTE_MS, toIsoString, toLocalDate} from '../utils/localDate';
 import {
   deleteEvents,
@@ -33,16 +33,14 @@ const applyEventsToBox = (box, events) => ({
   ),
 });
 
-const findEarliestDate = events =>
-  events.map(event => event.localDate).sort()[0];
-
 export const listBoxEvents = (careEventsByMonth, boxId) =>
   listAllEvents(careEventsByMonth).filter(event => event.boxId === boxId);
 
 export const addCareEvents = (household, events) => {
   const eventsByBoxId = groupByKey(events, event => event.boxId);
+  const earliestDate = findMinimum(events.map(event => event.localDate));
   return {
-    ...invalidateStreakCache(household, findEarliestDate(events)),
+    ...invalidateStreakCache(household, earliestDate),
     careEventsByMonth: insertEvents(household.careEventsByMonth, events),
     boxes: household.boxes.map(box =>
       eventsByBoxId.has(box.id)

@@ -1,6 +1,7 @@
 // A cat record is a health note or a vet visit. Both have id, catId and date.
 import {
   compareValues,
+  findMinimum,
   groupByKey,
   memoizeByReference,
   removeById,
@@ -48,7 +49,8 @@ export const listCatRecords = (records, catId) =>
   groupRecordsByCatId(records).get(catId) ?? NO_RECORDS;
 
 export const findNextFollowUpDate = (vetVisits, catId, today) =>
-  listCatRecords(vetVisits, catId)
-    .map(visit => visit.followUpDate)
-    .filter(date => date !== null && date >= today)
-    .sort()[0] ?? null;
+  findMinimum(
+    listCatRecords(vetVisits, catId)
+      .map(visit => visit.followUpDate)
+      .filter(date => date !== null && date >= today),
+  ) ?? null;

@@ -1,3 +1,4 @@
+import {findMinimum} from '../utils/collections';
 import {formatDate} from '../utils/formatDate';
 import {findPeriodAt, getLastDate, normalizePeriods} from './periods';
 import {invalidateStreakCache} from './streak';
@@ -15,7 +16,7 @@ export const savePausePeriod = (household, {period, replacedStartDate}) =>
   setPausePeriods(
     household,
     [...omitPeriod(household.pausePeriods, replacedStartDate), period],
-    [period.startDate, replacedStartDate ?? period.startDate].sort()[0],
+    findMinimum([period.startDate, replacedStartDate ?? period.startDate]),
   );
 
 export const deletePausePeriod = (household, startDate) =>

@@ -1,3 +1,4 @@
+import {findMinimum} from '../utils/collections';
 import {formatCount} from '../utils/formatText';
 import {addDays, listDatesBetween} from '../utils/localDate';
 import {listEventsOnDate} from './careEventIndex';
@@ -30,9 +31,9 @@ export const isFreshDay = (household, date) =>
   getDayStatus(household, date) === DAY_STATUS.fresh;
 
 export const findFirstActiveDate = boxes =>
-  boxes
-    .flatMap(box => box.activePeriods.map(period => period.startDate))
-    .sort()[0];
+  findMinimum(
+    boxes.flatMap(box => box.activePeriods.map(period => period.startDate)),
+  );
 
 // streakCache.current is the streak at the end of streakCache.computedForDate,
 // so only later days are counted. A null computedForDate forces a full count.

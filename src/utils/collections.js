@@ -1,6 +1,13 @@
 export const compareValues = (left, right) =>
   Number(left > right) - Number(left < right);
 
+// Returns undefined when values is empty.
+export const findMinimum = values =>
+  values.reduce(
+    (minimum, value) => (value < minimum ? value : minimum),
+    values[0],
+  );
+
 export const groupByKey = (items, getKey) => {
   const groups = new Map();
   for (const item of items) {
