@@ -72,19 +72,12 @@ const createCatNameLister = ({boxCats, cats}) => {
 const createEventCellBuilder = household => {
   const boxesById = indexById(household.boxes);
   const listCatNames = createCatNameLister(household);
-  // Events of one tap share an instant, and a dayjs call for each is slow.
-  const timesByInstant = new Map();
-  return event => {
-    if (!timesByInstant.has(event.at)) {
-      timesByInstant.set(event.at, toLocalTime(event.at));
-    }
-    return {
-      date: event.localDate,
-      time: timesByInstant.get(event.at),
-      box: escapeText(boxesById.get(event.boxId).name),
-      cat: escapeText(listCatNames(event).join(', ')),
-    };
-  };
+  return event => ({
+    date: event.localDate,
+    time: toLocalTime(event.at),
+    box: escapeText(boxesById.get(event.boxId).name),
+    cat: escapeText(listCatNames(event).join(', ')),
+  });
 };
 
 const buildNoteCells = ({tag, text, weightKg}, weightFormat) => ({

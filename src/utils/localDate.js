@@ -8,15 +8,18 @@ export const DAY_MS = 24 * HOUR_MS;
 
 const padNumber = (value, length = 2) => String(value).padStart(length, '0');
 
-// This and addDaysToInstant run several times for each box on every change, so
-// they use Date, which is several times faster than dayjs.
+// This, toLocalTime and addDaysToInstant run for each box or event, so they use
+// Date, which is several times faster than dayjs.
 export const toLocalDate = instant => {
   const date = new Date(instant);
   const year = padNumber(date.getFullYear(), 4);
   return `${year}-${padNumber(date.getMonth() + 1)}-${padNumber(date.getDate())}`;
 };
 
-export const toLocalTime = instant => dayjs(instant).format('HH:mm');
+export const toLocalTime = instant => {
+  const date = new Date(instant);
+  return `${padNumber(date.getHours())}:${padNumber(date.getMinutes())}`;
+};
 
 export const toIsoString = instant => new Date(instant).toISOString();
 
