@@ -39,6 +39,17 @@ export const listEventsOnDate = (careEventsByMonth, date) => {
   return events.slice(startIndex, endIndex);
 };
 
+const countMonthEvents = monthEvents =>
+  Array.isArray(monthEvents)
+    ? monthEvents.length
+    : monthEvents.encodedChunks.reduce((count, {ids}) => count + ids.length, 0);
+
+export const countEvents = careEventsByMonth =>
+  Object.values(careEventsByMonth).reduce(
+    (count, monthEvents) => count + countMonthEvents(monthEvents),
+    0,
+  );
+
 export const listAllEvents = careEventsByMonth =>
   Object.keys(careEventsByMonth)
     .sort()
