@@ -17,7 +17,7 @@ export default function ScoopButton({onScooped}) {
   const showOverlay = useOverlay();
   const isEnabled = useSelector(selectHasActiveBox);
   // An edit screen's Save button lies directly over this one.
-  const isUncovered = useIsFocused();
+  const areTabsFocused = useIsFocused();
   const color = isEnabled ? 'surface' : 'textSecondary';
 
   const logScoop = options => {
@@ -44,7 +44,7 @@ export default function ScoopButton({onScooped}) {
           Scooped
         </AppText>
       </Touchable>
-      <DoubleTapGuard isActive={isUncovered} />
+      <DoubleTapGuard isActive={areTabsFocused} />
     </View>
   );
 }
