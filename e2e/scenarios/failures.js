@@ -18,6 +18,14 @@ const breakDateTimePicker = page =>
     };
   });
 
+const setLoadingStatus = page =>
+  page.evaluate(() =>
+    window.sandglowPreview.store.dispatch({
+      type: 'session/storageStatusChanged',
+      payload: 'loading',
+    }),
+  );
+
 module.exports = {
   failures: async ({app, checkState}) => {
     await app.pressButton('Start');
@@ -43,5 +51,8 @@ module.exports = {
     });
     await app.getButton('OK').waitFor();
     await checkState('restore-rejected-dialog');
+    await app.pressButton('OK');
+    await setLoadingStatus(app.page);
+    await checkState('slow-read');
   },
 };
